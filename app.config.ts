@@ -1,0 +1,40 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.tickfold';
+const ACCENT_COLOR = '#2563eb';
+
+const config: ExpoConfig = {
+  name: 'Tickfold',
+  slug: 'tickfold',
+  scheme: 'tickfold',
+  version: '1.0.0',
+  platforms: ['android', 'ios'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    // A system backup would copy notification text, which is stored outside the encrypted database.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: ACCENT_COLOR,
+    },
+  },
+  plugins: [
+    ['expo-sqlite', { useSQLCipher: true }],
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 96,
+        backgroundColor: '#f9fafb',
+        dark: { backgroundColor: '#111827' },
+      },
+    ],
+  ],
+};
+
+export default config;
