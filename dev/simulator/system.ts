@@ -1,0 +1,33 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { AppActivity, SystemPort } from '../../src/ports/system';
+
+export class SimulatedSystem {
+  readonly store = createStore(() => ({
+    activity: 'active' as AppActivity,
+    clipboardText: '',
+    sharedText: '',
+  }));
+
+  readonly port: SystemPort = {
+    getRegionalSettings: () => ({
+      languageTags: ['en-GB'],
+      uses24HourClock: true,
+      firstWeekday: 1,
+    }),
+    onActivityChange: (listener) =>
+      this.store.subscribe(({ activity }, previous) => {
+        if (activity !== previous.activity) listener(activity);
+      }),
+    onBackPress: () => () => {},
+    copyText: async (clipboardText) => this.store.setState({ clipboardText }),
+    shareText: async (sharedText) => this.store.setState({ sharedText }),
+    playHaptic: () => {},
+    hideSplash: () => {},
+    dragActivationDistance: 1,
+  };
+
+  setActivity(activity: AppActivity): void {
+    this.store.setState({ activity });
+  }
+}

@@ -1,0 +1,38 @@
+import { setStringAsync } from 'expo-clipboard';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { AppState, BackHandler, Share } from 'react-native';
+
+import { getRegionalSettings } from './regionalSettings';
+import type { SystemPort } from '../ports/system';
+
+export const system: SystemPort = {
+  getRegionalSettings,
+  hideSplash,
+  dragActivationDistance: 12,
+
+  onActivityChange(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      listener(state === 'active' || state === 'background' ? state : 'inactive');
+    });
+    return () => subscription.remove();
+  },
+
+  onBackPress(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+};

@@ -1,0 +1,29 @@
+/** Each code has a user-facing sentence under `errors` in the locale files. */
+export type ErrorCode =
+  | 'titleTooLong'
+  | 'bodyTooLong'
+  | 'itemTooLong'
+  | 'tooManyItems'
+  | 'databaseKeyMissing'
+  | 'databaseUnreadable'
+  | 'databaseTooNew'
+  | 'databaseInUse'
+  | 'encryptionUnavailable'
+  | 'noteMissing'
+  | 'noteTrashed';
+
+/** An expected failure. `params` fills the placeholders of the translated sentence. */
+export class AppError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly params: Record<string, string | number> = {},
+    cause?: unknown,
+  ) {
+    super(`${code} ${JSON.stringify(params)}`, { cause });
+    this.name = 'AppError';
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof AppError && codes.includes(error.code);
+}

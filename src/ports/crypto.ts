@@ -1,0 +1,4 @@
+export interface CryptoPort {
+  generateBytes(length: number): Uint8Array;
+  createId(): string;
+}

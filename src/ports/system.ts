@@ -1,0 +1,26 @@
+export type Unsubscribe = () => void;
+
+/** `inactive` is iOS's state under the app switcher or a system prompt. */
+export type AppActivity = 'active' | 'inactive' | 'background';
+
+export interface RegionalSettings {
+  /** BCP-47 tags, most preferred first. */
+  languageTags: string[];
+  uses24HourClock: boolean;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+/** Small operating-system services. */
+export interface SystemPort {
+  getRegionalSettings(): RegionalSettings;
+  onActivityChange(listener: (activity: AppActivity) => void): Unsubscribe;
+  /** The most recently added listener takes Android's Back. */
+  onBackPress(listener: () => void): Unsubscribe;
+  copyText(text: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  playHaptic(): void;
+  hideSplash(): void;
+  /** Pointer travel, in dp, before a checklist drag takes over from scrolling. */
+  dragActivationDistance: number;
+}

@@ -1,0 +1,19 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Database } from '../db/database';
+import type { Settings } from '../model/settings';
+import type { Device } from '../ports/device';
+
+/** What every service is built on. */
+export interface ServiceContext {
+  device: Device;
+  database: Database;
+  /** Mirrors the settings table. Change it by writing to the database. */
+  settings: StoreApi<Settings>;
+  /** Tells the user about a failure in background work, which has no caller to throw to. */
+  reportError: (error: unknown) => void;
+  /** Registers work to do before the database closes. */
+  addCleanup: (cleanup: () => void | Promise<void>) => void;
+}
+
+export type UndoAction = () => Promise<void>;

@@ -1,0 +1,171 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { Autosaver, type SaveStatus } from './autosaver';
+import { type Baseline, saveEdits } from './saveEdits';
+import type { Change } from '../../db/database';
+import type { LabelAssignments } from '../../db/noteLabels';
+import { readNote } from '../../db/noteReads';
+import { insertNote } from '../../db/noteWrites';
+import { assertWithinLimits } from '../../model/draft';
+import {
+  createHistory,
+  type EditHistory,
+  type HistoryAction,
+  reduceHistory,
+} from '../../model/history';
+import { type Draft, isDraftEmpty, type NoteAttributes, pickAttributes } from '../../model/note';
+import type { ServiceContext } from '../context';
+import { decodeDraft } from '../drafts';
+
+export interface EditorState {
+  noteId: string;
+  history: EditHistory;
+  attributes: NoteAttributes;
+  labelIds: readonly string[];
+  locked: boolean;
+  /** Null until the note is first stored. */
+  editedAt: number | null;
+  saveStatus: SaveStatus;
+}
+
+function applyAssignments(labelIds: readonly string[], assignments: LabelAssignments): string[] {
+  return [...new Set([...labelIds, ...Object.keys(assignments)])].filter(
+    (labelId) => assignments[labelId] ?? true,
+  );
+}
+
+/** One visit to one note: its state in memory, kept in step with the database. */
+export class EditorSession {
+  readonly store: StoreApi<EditorState>;
+  readonly isNewNote: boolean;
+  readonly autosaver: Autosaver;
+
+  private savedDraft: Draft;
+  private hasSavedText: boolean;
+  private pendingAttributes: Partial<NoteAttributes> = {};
+  private pendingLabels: LabelAssignments = {};
+  /** Saves and reloads both replace the baseline, so they take turns. */
+  private readonly enqueue = pLimit(1);
+
+  /** `baseline` is null for a note that is not stored yet. */
+  constructor(
+    private readonly context: ServiceContext,
+    initialState: Omit<EditorState, 'saveStatus'>,
+    private baseline: Baseline | null,
+  ) {
+    this.store = createStore<EditorState>(() => ({ ...initialState, saveStatus: 'saved' }));
+    this.savedDraft = initialState.history.present;
+    this.isNewNote = baseline === null;
+    this.hasSavedText = this.isNewNote;
+    this.autosaver = new Autosaver(
+      () => this.enqueue(() => this.saveChanges()),
+      (saveStatus) => {
+        if (saveStatus !== this.state.saveStatus) this.store.setState({ saveStatus });
+      },
+    );
+  }
+
+  get state(): EditorState {
+    return this.store.getState();
+  }
+
+  get draft(): Draft {
+    return this.state.history.present;
+  }
+
+  createId = (): string => this.context.device.crypto.createId();
+
+  /** Throws, and changes nothing, if the draft exceeds a limit. */
+  editDraft(draft: Draft, burstKey?: string): void {
+    assertWithinLimits(draft);
+    this.dispatchAction({ type: 'edit', draft, burstKey, time: this.context.database.getTime() });
+  }
+
+  undoEdit(): void {
+    this.dispatchAction({ type: 'undo' });
+  }
+
+  redoEdit(): void {
+    this.dispatchAction({ type: 'redo' });
+  }
+
+  setAttributes(patch: Partial<NoteAttributes>): void {
+    this.pendingAttributes = { ...this.pendingAttributes, ...patch };
+    this.store.setState({ attributes: { ...this.state.attributes, ...patch } });
+    this.autosaver.recordChange('immediate');
+  }
+
+  assignLabels(assignments: LabelAssignments): void {
+    this.pendingLabels = { ...this.pendingLabels, ...assignments };
+    this.store.setState({ labelIds: applyAssignments(this.state.labelIds, assignments) });
+    this.autosaver.recordChange('immediate');
+  }
+
+  /** Picks up another writer's change to this note. */
+  observeChange(change: Change): void {
+    if (change.origin === this || !change.noteIds.has(this.state.noteId)) return;
+    this.enqueue(() => this.reloadNote()).catch(this.context.reportError);
+  }
+
+  private dispatchAction(action: HistoryAction): void {
+    const history = reduceHistory(this.state.history, action);
+    if (history === this.state.history) return;
+
+    this.store.setState({ history });
+    this.autosaver.recordChange(history.burst ? 'debounced' : 'immediate');
+  }
+
+  private async saveChanges(): Promise<void> {
+    const { baseline, draft, pendingAttributes, pendingLabels } = this;
+    const { noteId, attributes, labelIds, locked } = this.state;
+    if (!baseline && isDraftEmpty(draft)) return;
+
+    const storedDraft = { ...draft, locked };
+    const hasTextChanged = draft !== this.savedDraft;
+    const edits = {
+      draft: hasTextChanged ? storedDraft : null,
+      attributes: pendingAttributes,
+      labels: pendingLabels,
+      isFirstTextChange: !this.hasSavedText,
+    };
+    const saved = await this.context.database.write<Baseline>(
+      (transaction) =>
+        baseline
+          ? saveEdits(transaction, baseline, edits, this.createId)
+          : insertNote(transaction, { id: noteId, ...storedDraft, ...attributes, labelIds }),
+      this,
+    );
+
+    this.baseline = saved;
+    this.savedDraft = draft;
+    this.hasSavedText ||= hasTextChanged;
+    // A patch made during the save replaced these objects, and stays pending.
+    if (this.pendingAttributes === pendingAttributes) this.pendingAttributes = {};
+    if (this.pendingLabels === pendingLabels) this.pendingLabels = {};
+    this.store.setState({ noteId: saved.id, editedAt: saved.editedAt });
+  }
+
+  private async reloadNote(): Promise<void> {
+    const note = await this.context.database.read((reader) => readNote(reader, this.state.noteId));
+    if (!note) return;
+
+    this.store.setState({
+      attributes: { ...pickAttributes(note), ...this.pendingAttributes },
+      labelIds: applyAssignments(note.labelIds, this.pendingLabels),
+    });
+    if (note.purged || note.textRevision === this.baseline?.textRevision) return;
+
+    const draft = decodeDraft(note);
+    // With unsaved typing the baseline stays stale, so that the next save keeps both texts.
+    if (this.draft !== this.savedDraft) return;
+
+    this.baseline = note;
+    this.savedDraft = draft;
+    this.store.setState({
+      history: createHistory(draft),
+      editedAt: note.editedAt,
+      locked: note.locked,
+    });
+  }
+}

@@ -1,0 +1,52 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createServices, type Services } from './services';
+import { openDatabase } from '../db/database';
+import type { Device } from '../ports/device';
+
+type RuntimeState =
+  | { status: 'starting' }
+  | { status: 'ready'; services: Services }
+  | { status: 'failed'; error: unknown };
+
+/** Opens the database once per process, for every part that needs it. */
+export class Runtime {
+  readonly store = createStore<RuntimeState>(() => ({ status: 'starting' }));
+  private servicesPromise: Promise<Services> | null = null;
+
+  constructor(
+    readonly device: Device,
+    private readonly reportError: (error: unknown) => void,
+  ) {}
+
+  /** After a failure, the next call tries again. */
+  getServices(): Promise<Services> {
+    this.servicesPromise ??= this.openServices();
+    return this.servicesPromise;
+  }
+
+  /** A failure reaches the user as the `failed` status. */
+  startServices(): void {
+    void Promise.allSettled([this.getServices()]);
+  }
+
+  /** Keeps a database that cannot be opened under another name, and starts with an empty one. */
+  async startOver(): Promise<void> {
+    await this.device.databaseFile.setAside();
+    this.startServices();
+  }
+
+  private async openServices(): Promise<Services> {
+    this.store.setState({ status: 'starting' }, true);
+    try {
+      const database = await openDatabase(this.device.databaseFile);
+      const services = await createServices(this.device, database, this.reportError);
+      this.store.setState({ status: 'ready', services }, true);
+      return services;
+    } catch (error) {
+      this.servicesPromise = null;
+      this.store.setState({ status: 'failed', error }, true);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,58 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ServiceContext } from './context';
+import { EditorManager } from './editor/editorManager';
+import { NoteService } from './noteService';
+import type { Database } from '../db/database';
+import { readSettings, writeSettings } from '../db/settings';
+import type { Settings } from '../model/settings';
+import type { Device } from '../ports/device';
+
+export interface Services extends ServiceContext {
+  notes: NoteService;
+  editors: EditorManager;
+  changeSettings(patch: Partial<Settings>): Promise<void>;
+  /** Starts the launch work that the first screen does not wait for. */
+  startBackgroundWork(): void;
+  stopServices(): Promise<void>;
+}
+
+export async function createServices(
+  device: Device,
+  database: Database,
+  reportError: (error: unknown) => void,
+): Promise<Services> {
+  const storedSettings = await database.read(readSettings);
+  const settings = createStore(() => storedSettings);
+  database.subscribe((change) => {
+    if (Object.keys(change.settings).length > 0) settings.setState(change.settings);
+  });
+
+  const cleanups: (() => void | Promise<void>)[] = [];
+  const context: ServiceContext = {
+    device,
+    database,
+    settings,
+    reportError,
+    addCleanup: (cleanup) => cleanups.push(cleanup),
+  };
+
+  const notes = new NoteService(context);
+  const editors = new EditorManager(context);
+
+  return {
+    ...context,
+    notes,
+    editors,
+    changeSettings: (patch) => database.write((transaction) => writeSettings(transaction, patch)),
+
+    startBackgroundWork() {
+      notes.purgeExpiredTrash().catch(reportError);
+    },
+
+    async stopServices() {
+      for (const cleanup of cleanups) await cleanup();
+      await database.close();
+    },
+  };
+}
