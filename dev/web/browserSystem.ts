@@ -1,0 +1,29 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { getRegionalSettings } from '../../src/device/regionalSettings';
+import type { SystemPort } from '../../src/ports/system';
+
+export function createBrowserSystem(simulatedSystem: SystemPort): SystemPort {
+  const backListeners = new Set<() => void>();
+
+  // Escape is Android's Back. Text inputs stop key events from bubbling, hence the capture phase.
+  document.addEventListener(
+    'keydown',
+    (event) => {
+      if (event.key === 'Escape') [...backListeners].at(-1)?.();
+    },
+    { capture: true },
+  );
+
+  return {
+    ...simulatedSystem,
+    getRegionalSettings,
+    // The browser starts scrolling after 15 px, and the drag must begin before that.
+    dragActivationDistance: 1,
+    copyText: async (text) => void (await setStringAsync(text)),
+    onBackPress(listener) {
+      backListeners.add(listener);
+      return () => void backListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+// Each icon is imported on its own, because the package's index adds 2.6 MB to the bundle.
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Database from 'lucide-react-native/icons/database';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileText from 'lucide-react-native/icons/file-text';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import History from 'lucide-react-native/icons/history';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Link from 'lucide-react-native/icons/link';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListX from 'lucide-react-native/icons/list-x';
+import Lock from 'lucide-react-native/icons/lock';
+import Menu from 'lucide-react-native/icons/menu';
+import Minus from 'lucide-react-native/icons/minus';
+import Pin from 'lucide-react-native/icons/pin';
+import Plus from 'lucide-react-native/icons/plus';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Rows3 from 'lucide-react-native/icons/rows-3';
+import Settings from 'lucide-react-native/icons/settings';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Square from 'lucide-react-native/icons/square';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+
+export const ICONS = {
+  archive: Archive,
+  back: ArrowLeft,
+  check: Check,
+  checklist: ListChecks,
+  clock: Clock,
+  clone: CopyPlus,
+  close: X,
+  copy: Copy,
+  database: Database,
+  deleteChecked: ListX,
+  expand: ChevronDown,
+  grid: LayoutGrid,
+  grip: GripVertical,
+  history: History,
+  link: Link,
+  list: Rows3,
+  lock: Lock,
+  menu: Menu,
+  minus: Minus,
+  more: EllipsisVertical,
+  moveDown: ArrowDownToLine,
+  next: ChevronRight,
+  note: StickyNote,
+  pin: Pin,
+  plus: Plus,
+  previous: ChevronLeft,
+  redo: Redo2,
+  restore: RotateCcw,
+  settings: Settings,
+  share: Share2,
+  sort: ArrowUpDown,
+  text: FileText,
+  trash: Trash2,
+  unarchive: ArchiveRestore,
+  uncheck: Square,
+  undo: Undo2,
+  warning: TriangleAlert,
+};
+
+export type IconName = keyof typeof ICONS;

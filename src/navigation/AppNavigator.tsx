@@ -1,0 +1,66 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useMemo } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { DrawerMenu } from './DrawerMenu';
+import { OverlayHost } from '../components/OverlayHost';
+import { usePalette } from '../hooks/usePalette';
+import type { DrawerRoute, StackRoutes } from '../model/routes';
+import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TrashScreen } from '../screens/trash/TrashScreen';
+import { size } from '../theme/tokens';
+
+const MAX_DRAWER_WIDTH = 304;
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Drawer = createDrawerNavigator<Record<DrawerRoute, undefined>>();
+
+function DrawerScreens(): ReactNode {
+  const palette = usePalette();
+  const width = Math.min(MAX_DRAWER_WIDTH, useSafeAreaFrame().width - size.touchTarget);
+
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerMenu {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: { width },
+        overlayColor: palette.scrim,
+      }}
+    >
+      <Drawer.Screen name="Home" component={HomeScreen} />
+      <Drawer.Screen name="Archive" component={ArchiveScreen} />
+      <Drawer.Screen name="Trash" component={TrashScreen} />
+    </Drawer.Navigator>
+  );
+}
+
+export function AppNavigator(): ReactNode {
+  const palette = usePalette();
+  const theme = useMemo(() => {
+    const base = palette.isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palette.page, card: palette.surface } };
+  }, [palette]);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Main" component={DrawerScreens} />
+          <Stack.Screen
+            name="Editor"
+            component={EditorScreen}
+            getId={({ params }) => params.noteId}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useEditor, useEditorState } from './editorContext';
+import { IconButton } from '../../components/IconButton';
+import { usePalette } from '../../hooks/usePalette';
+import { space } from '../../theme/tokens';
+
+export function EditorToolbar(): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { session } = useEditor();
+  const attributes = useEditorState((state) => state.attributes);
+
+  return (
+    <ScrollView
+      horizontal
+      role="toolbar"
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.bar, { borderColor: palette.subtleFill }]}
+      contentContainerStyle={styles.tools}
+    >
+      <IconButton
+        icon="pin"
+        label={t(attributes.pinned ? 'tools.unpin' : 'tools.pin')}
+        isActive={attributes.pinned}
+        onPress={() => session.setAttributes({ pinned: !attributes.pinned })}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1 },
+  tools: {
+    flexGrow: 1,
+    justifyContent: 'space-around',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+  },
+});

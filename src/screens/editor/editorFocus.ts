@@ -1,0 +1,44 @@
+import type { RefObject } from 'react';
+import type { TextInput } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import type { CaretTracker } from '../../model/caretTracker';
+
+/** The other field ids are the ids of checklist items. */
+export const TITLE_FIELD = 'title';
+export const BODY_FIELD = 'body';
+
+interface Field {
+  tracker: CaretTracker;
+  inputRef: RefObject<TextInput | null>;
+}
+
+interface FocusState {
+  /** Waits here until its field is mounted and shows its new text. */
+  request: { fieldId: string; offset: number } | null;
+  /** The field that has the caret, or had it last. */
+  activeFieldId: string | null;
+}
+
+/** Moves the caret between the editor's text inputs. */
+export class EditorFocus {
+  readonly store = createStore<FocusState>(() => ({ request: null, activeFieldId: null }));
+  private readonly fields = new Map<string, Field>();
+
+  registerField(fieldId: string, field: Field): () => void {
+    this.fields.set(fieldId, field);
+    return () => void this.fields.delete(fieldId);
+  }
+
+  /** A field with a waiting request counts as focused. */
+  isFocused(fieldId: string): boolean {
+    const isRequested = this.store.getState().request?.fieldId === fieldId;
+    return isRequested || (this.fields.get(fieldId)?.inputRef.current?.isFocused() ?? false);
+  }
+
+  requestFocus(fieldId: string, offset: number): void {
+    // Focusing before the next render keeps the keyboard up if that render removes the old field.
+    this.fields.get(fieldId)?.inputRef.current?.focus();
+    this.store.setState({ request: { fieldId, offset }, activeFieldId: fieldId });
+  }
+}

@@ -1,0 +1,90 @@
+import { StackActions } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChecklistOptions } from './ChecklistOptions';
+import { Divider } from '../../../components/Divider';
+import { Sheet } from '../../../components/Sheet';
+import { SheetAction } from '../../../components/SheetAction';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNoteActions } from '../../../hooks/useNoteActions';
+import { useServices } from '../../../hooks/useServices';
+import { convertDraft } from '../../../model/draft';
+import { formatContent, formatDraft } from '../../../model/listText';
+import { getContentText, isDraftEmpty } from '../../../model/note';
+import { postToast } from '../../../store/toasts';
+import { reportSplitLines } from '../checklist/checklistCommands';
+import type { SessionProps } from '../editorContext';
+
+export function MoreSheet({ session }: SessionProps): ReactNode {
+  const { t } = useTranslation();
+  const { device, notes } = useServices();
+  const { navigation } = useAppNavigation();
+  const { archiveNotes, unarchiveNotes, trashNotes } = useNoteActions();
+  // A snapshot, so that the rows do not change while the sheet slides away.
+  const [{ noteId, attributes, history }] = useState(session.state);
+  const draft = history.present;
+  const isChecklist = draft.content.type === 'checklist';
+  const isEmpty = isDraftEmpty(draft);
+  const isUnstored = isEmpty && session.isNewNote;
+
+  function convertNote(): void {
+    session.editDraft(convertDraft(session.draft, session.createId));
+    reportSplitLines(getContentText(draft.content));
+  }
+
+  async function copyContent(): Promise<void> {
+    await device.system.copyText(formatContent(draft.content) || draft.title);
+    postToast(t('toast.copied'));
+  }
+
+  async function cloneAndOpen(): Promise<void> {
+    await session.autosaver.flushChanges();
+    navigation.dispatch(StackActions.replace('Editor', { noteId: await notes.cloneNote(noteId) }));
+    postToast(t('toast.cloned'));
+  }
+
+  async function toggleArchived(): Promise<void> {
+    await session.autosaver.flushChanges();
+    await (attributes.archived ? unarchiveNotes : archiveNotes)([noteId]);
+    navigation.goBack();
+  }
+
+  async function moveToTrash(): Promise<void> {
+    await session.autosaver.flushChanges();
+    await trashNotes([noteId]);
+  }
+
+  return (
+    <Sheet title={t('editor.more')}>
+      {isChecklist && <ChecklistOptions session={session} />}
+      <SheetAction
+        icon={isChecklist ? 'text' : 'checklist'}
+        label={t(isChecklist ? 'more.toText' : 'more.toChecklist')}
+        onPress={convertNote}
+      />
+      <Divider />
+      <SheetAction icon="copy" label={t('more.copy')} disabled={isEmpty} onPress={copyContent} />
+      <SheetAction icon="clone" label={t('more.clone')} disabled={isEmpty} onPress={cloneAndOpen} />
+      <SheetAction
+        icon="share"
+        label={t('more.share')}
+        disabled={isEmpty}
+        onPress={() => device.system.shareText(formatDraft(draft))}
+      />
+      <Divider />
+      <SheetAction
+        icon={attributes.archived ? 'unarchive' : 'archive'}
+        label={t(attributes.archived ? 'more.unarchive' : 'more.archive')}
+        disabled={isUnstored}
+        onPress={toggleArchived}
+      />
+      <SheetAction
+        icon="trash"
+        tone="danger"
+        label={t('common.delete')}
+        onPress={isUnstored ? navigation.goBack : moveToTrash}
+      />
+    </Sheet>
+  );
+}
