@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { BROWSER_OPTIONS, PHONE_OPTIONS } from './test/e2e/fixtures/browser';
+
+export default defineConfig({
+  testDir: 'test/e2e/specs',
+  globalSetup: './test/e2e/fixtures/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    ...PHONE_OPTIONS,
+    launchOptions: BROWSER_OPTIONS,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

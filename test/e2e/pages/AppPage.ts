@@ -1,0 +1,69 @@
+import { expect, type Page } from '@playwright/test';
+
+/** What every screen shares. Controls behind a sheet or in the closed drawer are out of reach. */
+export class AppPage {
+  readonly consoleErrors: string[] = [];
+
+  constructor(readonly page: Page) {
+    page.on('pageerror', (error) => this.consoleErrors.push(String(error)));
+    page.on('console', (message) => {
+      // The browser itself logs each refused request, such as a sign-in with a wrong password.
+      const isBrowserLog = message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isBrowserLog) this.consoleErrors.push(message.text());
+    });
+  }
+
+  async launchApp(query = '') {
+    await this.page.goto(`${process.env.PREVIEW_URL}/${query}`);
+  }
+
+  getControl(role, name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** Presses the named buttons in order. */
+  async pressButtons(...names) {
+    for (const name of names) await this.getControl('button', name).click();
+  }
+
+  async fillField(name, text) {
+    await this.getControl('textbox', name).fill(text);
+  }
+
+  async expectText(text) {
+    await expect(this.getText(text).first()).toBeVisible();
+  }
+
+  async expectNoText(text) {
+    await expect(this.getText(text)).toHaveCount(0);
+  }
+
+  async expectToast(text) {
+    await expect(this.page.getByRole('status')).toContainText(text);
+  }
+
+  async undoFromToast() {
+    await this.page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
+  }
+
+  /** Android's Back. */
+  async pressSystemBack() {
+    await this.page.keyboard.press('Escape');
+  }
+
+  /** Changes the state of one part of the simulated phone. */
+  async setSimulatorState(part, state) {
+    await this.page.evaluate(
+      ([name, patch]) => simulator[name].store.setState(patch),
+      [part, state],
+    );
+  }
+
+  getSimulatorState(part) {
+    return this.page.evaluate((name) => simulator[name].store.getState(), part);
+  }
+}
