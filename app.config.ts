@@ -3,6 +3,11 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.tickfold';
 const ACCENT_COLOR = '#2563eb';
 
+const SHORTCUT_ICON = {
+  foregroundImage: './assets/icon-foreground.png',
+  backgroundColor: ACCENT_COLOR,
+};
+
 const config: ExpoConfig = {
   name: 'Tickfold',
   slug: 'tickfold',
@@ -25,6 +30,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-sqlite', { useSQLCipher: true }],
     'expo-secure-store',
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain'] } }],
+    ['expo-quick-actions', { androidIcons: { compose: SHORTCUT_ICON, task: SHORTCUT_ICON } }],
     [
       'expo-splash-screen',
       {

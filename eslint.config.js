@@ -74,6 +74,11 @@ module.exports = defineConfig([
   },
   { files: ['src/**', 'index.ts'], rules: hermesRules },
   {
+    // Metro does not tree-shake, so these packages are imported one module at a time.
+    files: ['src/**'],
+    rules: { 'no-restricted-imports': ['error', 'date-fns', 'lucide-react-native'] },
+  },
+  {
     files: ['{src,dev,functions,modules}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -30,6 +30,7 @@ function ReadyApp({ services, children }: { services: Services; children: ReactN
   const theme = useStore(services.settings, (settings) => settings.theme);
 
   useEffect(() => invalidateOnChange(queryClient, services.database), [queryClient, services]);
+  useEffect(() => services.intents.listenForIntents(), [services]);
   useEffect(() => {
     const timer = setTimeout(services.startBackgroundWork, BACKGROUND_WORK_DELAY_MS);
     return () => clearTimeout(timer);

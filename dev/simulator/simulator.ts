@@ -1,4 +1,5 @@
 import { SimulatedDisk } from './disk';
+import { SimulatedLinks } from './links';
 import type { KeyValueStorage } from './persistedStore';
 import { SimulatedSecrets } from './secrets';
 import { SimulatedSystem } from './system';
@@ -9,6 +10,7 @@ import type { Device } from '../../src/ports/device';
 /** The controls of the simulated phone, for the device panel and for tests. */
 export interface Simulator {
   disk: SimulatedDisk;
+  links: SimulatedLinks;
   secrets: SimulatedSecrets;
   system: SimulatedSystem;
 }
@@ -30,6 +32,7 @@ export function createSimulatedDevice({ driver, storage }: SimulatorOptions): {
 } {
   const simulator: Simulator = {
     disk: new SimulatedDisk(),
+    links: new SimulatedLinks(),
     secrets: new SimulatedSecrets(storage),
     system: new SimulatedSystem(),
   };
@@ -42,6 +45,7 @@ export function createSimulatedDevice({ driver, storage }: SimulatorOptions): {
     ),
     secrets: simulator.secrets,
     crypto: webCrypto,
+    links: simulator.links,
     system: simulator.system.port,
   };
   return { device, simulator };

@@ -18,6 +18,8 @@ const runtime = createRuntime(device);
 Object.assign(window, { simulator });
 
 const query = new URLSearchParams(location.search);
+const launchLink = query.get('link');
+if (launchLink) simulator.links.sendIntent({ type: 'link', url: launchLink });
 if (query.has('sample')) {
   runAction(async () =>
     insertSampleNotes(

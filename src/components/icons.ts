@@ -1,8 +1,10 @@
 // Each icon is imported on its own, because the package's index adds 2.6 MB to the bundle.
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -48,6 +50,7 @@ export const ICONS = {
   copy: Copy,
   database: Database,
   deleteChecked: ListX,
+  down: ArrowDown,
   expand: ChevronDown,
   grid: LayoutGrid,
   grip: GripVertical,
@@ -74,6 +77,7 @@ export const ICONS = {
   unarchive: ArchiveRestore,
   uncheck: Square,
   undo: Undo2,
+  up: ArrowUp,
   warning: TriangleAlert,
 };
 

@@ -1,4 +1,5 @@
 import { createEncryptedDatabase } from './encryptedDatabase';
+import { links } from './links';
 import { nativeCrypto } from './nativeCrypto';
 import { secrets } from './secrets';
 import { sqliteDriver } from './sqliteDriver';
@@ -10,6 +11,7 @@ export function createPhoneDevice(): Device {
     databaseFile: createEncryptedDatabase(sqliteDriver, secrets, nativeCrypto),
     secrets,
     crypto: nativeCrypto,
+    links,
     system,
   };
 }

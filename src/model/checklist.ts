@@ -123,7 +123,10 @@ function pasteIntoItem(
   createId: () => string,
 ): ChecklistEdit {
   const textBefore = item.text.slice(0, selection.start);
-  const textAfter = item.text.slice(selection.end);
+  const tail = item.text.slice(selection.end);
+  // The parser trims lines, but spaces between the paste and the text after it must stay.
+  const textAfter =
+    tail === '' ? '' : (/ *$/.exec(pastedText.slice(-MAX_ITEM_LENGTH))?.[0] ?? '') + tail;
 
   const [first = { text: '', checked: false }, ...others] = parseListText(textBefore + pastedText);
   const lines = [{ ...first, checked: first.checked || item.checked }, ...others];

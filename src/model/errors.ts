@@ -9,6 +9,7 @@ export type ErrorCode =
   | 'databaseTooNew'
   | 'databaseInUse'
   | 'encryptionUnavailable'
+  | 'nothingToCapture'
   | 'noteMissing'
   | 'noteTrashed';
 

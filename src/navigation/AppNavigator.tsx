@@ -1,10 +1,11 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { DrawerMenu } from './DrawerMenu';
+import { IntentNavigator } from './IntentNavigator';
 import { OverlayHost } from '../components/OverlayHost';
 import { usePalette } from '../hooks/usePalette';
 import type { DrawerRoute, StackRoutes } from '../model/routes';
@@ -43,13 +44,18 @@ function DrawerScreens(): ReactNode {
 
 export function AppNavigator(): ReactNode {
   const palette = usePalette();
+  const [isReady, setReady] = useState(false);
   const theme = useMemo(() => {
     const base = palette.isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: palette.page, card: palette.surface } };
   }, [palette]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
       <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Main" component={DrawerScreens} />
@@ -60,6 +66,7 @@ export function AppNavigator(): ReactNode {
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Navigator>
+        {isReady && <IntentNavigator />}
       </OverlayHost>
     </NavigationContainer>
   );

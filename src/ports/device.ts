@@ -1,4 +1,5 @@
 import type { CryptoPort } from './crypto';
+import type { LinkPort } from './links';
 import type { DatabaseFile, SecretStore } from './storage';
 import type { SystemPort } from './system';
 
@@ -8,4 +9,5 @@ export interface Device {
   secrets: SecretStore;
   crypto: CryptoPort;
   system: SystemPort;
+  links: LinkPort;
 }

@@ -12,6 +12,8 @@ export interface ServiceContext {
   settings: StoreApi<Settings>;
   /** Tells the user about a failure in background work, which has no caller to throw to. */
   reportError: (error: unknown) => void;
+  /** Calls the listener each time the app returns to the foreground. */
+  onForeground: (listener: () => void) => void;
   /** Registers work to do before the database closes. */
   addCleanup: (cleanup: () => void | Promise<void>) => void;
 }

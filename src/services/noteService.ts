@@ -6,8 +6,10 @@ import { i18n } from '../i18n';
 import { groupByKey } from '../model/collections';
 import { appendTitleSuffix } from '../model/draft';
 import { AppError } from '../model/errors';
-import type { NoteAttributes } from '../model/note';
+import { MAX_BODY_LENGTH } from '../model/limits';
+import { isBlank, type NoteAttributes, type NoteTemplate } from '../model/note';
 import { TRASH_RETENTION_MS } from '../model/summary';
+import { normalizeText, splitIntoChunks } from '../model/text';
 
 /** Actions on whole notes. Each is one transaction, however many notes it covers. */
 export class NoteService {
@@ -61,6 +63,32 @@ export class NoteService {
 
   purgeExpiredTrash(): Promise<void> {
     return this.purgeTrash(this.context.database.getTime() - TRASH_RETENTION_MS);
+  }
+
+  /** Stores text from outside as a note, or several if it is too long. Returns the first id. */
+  async captureText(
+    text: string,
+    { labelIds = [], attributes }: Partial<NoteTemplate> = {},
+  ): Promise<string> {
+    const { database, device } = this.context;
+    const normalizedText = normalizeText(text);
+    if (isBlank(normalizedText)) throw new AppError('nothingToCapture');
+
+    const firstId = device.crypto.createId();
+    await database.write(async (transaction) => {
+      for (const [index, body] of splitIntoChunks(normalizedText, MAX_BODY_LENGTH).entries()) {
+        const id = index === 0 ? firstId : device.crypto.createId();
+        await insertNote(transaction, {
+          id,
+          title: '',
+          content: { type: 'text', body },
+          locked: false,
+          labelIds,
+          ...attributes,
+        });
+      }
+    });
+    return firstId;
   }
 
   /** Returns the id of the clone, which has no pin, reminder or date. */

@@ -1,16 +1,20 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceContext } from './context';
 import { EditorManager } from './editor/editorManager';
+import { IntentRouter } from './intentRouter';
 import { NoteService } from './noteService';
 import type { Database } from '../db/database';
 import { readSettings, writeSettings } from '../db/settings';
 import type { Settings } from '../model/settings';
 import type { Device } from '../ports/device';
+import type { RegionalSettings } from '../ports/system';
 
 export interface Services extends ServiceContext {
   notes: NoteService;
   editors: EditorManager;
+  intents: IntentRouter;
+  regional: StoreApi<RegionalSettings>;
   changeSettings(patch: Partial<Settings>): Promise<void>;
   /** Starts the launch work that the first screen does not wait for. */
   startBackgroundWork(): void;
@@ -34,20 +38,31 @@ export async function createServices(
     database,
     settings,
     reportError,
+    onForeground: (listener) =>
+      cleanups.push(
+        device.system.onActivityChange((activity) => activity === 'active' && listener()),
+      ),
     addCleanup: (cleanup) => cleanups.push(cleanup),
   };
 
   const notes = new NoteService(context);
   const editors = new EditorManager(context);
+  const intents = new IntentRouter(context, notes);
+
+  const regional = createStore(() => device.system.getRegionalSettings());
+  context.onForeground(() => regional.setState(device.system.getRegionalSettings()));
 
   return {
     ...context,
     notes,
     editors,
+    intents,
+    regional,
     changeSettings: (patch) => database.write((transaction) => writeSettings(transaction, patch)),
 
     startBackgroundWork() {
       notes.purgeExpiredTrash().catch(reportError);
+      intents.publishShortcuts().catch(reportError);
     },
 
     async stopServices() {

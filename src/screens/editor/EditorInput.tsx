@@ -54,7 +54,13 @@ export function EditorInput({
     focus.store.setState({ request: null });
   }, [request, focus, tracker]);
 
+  function handleFocus(): void {
+    focus.recordCaretActivity();
+    focus.store.setState({ activeFieldId: fieldId });
+  }
+
   function handleText(nativeText: string): void {
+    focus.recordCaretActivity();
     const text = tracker.removeStaleHead(nativeText, Date.now());
     tracker.recordTextChange(value, text, Date.now());
     runAction(() => onChangeText(text));
@@ -85,7 +91,7 @@ export function EditorInput({
       placeholderTextColor={palette.quiet}
       cursorColor={palette.accent}
       style={[styles.input, { color: palette.text }, style]}
-      onFocus={() => focus.store.setState({ activeFieldId: fieldId })}
+      onFocus={handleFocus}
       onSelectionChange={(event) => tracker.recordSelection(event.nativeEvent.selection)}
       onChangeText={handleText}
       onSubmitEditing={handleEnter}

@@ -8,6 +8,9 @@ import type { CaretTracker } from '../../model/caretTracker';
 export const TITLE_FIELD = 'title';
 export const BODY_FIELD = 'body';
 
+/** Outlasts the keyboard's opening animation. */
+const FOLLOW_CARET_MS = 1_000;
+
 interface Field {
   tracker: CaretTracker;
   inputRef: RefObject<TextInput | null>;
@@ -23,11 +26,21 @@ interface FocusState {
 /** Moves the caret between the editor's text inputs. */
 export class EditorFocus {
   readonly store = createStore<FocusState>(() => ({ request: null, activeFieldId: null }));
+  private lastCaretActivityAt = 0;
   private readonly fields = new Map<string, Field>();
 
   registerField(fieldId: string, field: Field): () => void {
     this.fields.set(fieldId, field);
     return () => void this.fields.delete(fieldId);
+  }
+
+  recordCaretActivity(): void {
+    this.lastCaretActivityAt = Date.now();
+  }
+
+  /** False once the user has moved on, so that a tick further down does not scroll back. */
+  shouldFollowCaret(fieldId: string): boolean {
+    return this.isFocused(fieldId) && Date.now() - this.lastCaretActivityAt < FOLLOW_CARET_MS;
   }
 
   /** A field with a waiting request counts as focused. */
@@ -39,6 +52,7 @@ export class EditorFocus {
   requestFocus(fieldId: string, offset: number): void {
     // Focusing before the next render keeps the keyboard up if that render removes the old field.
     this.fields.get(fieldId)?.inputRef.current?.focus();
+    this.recordCaretActivity();
     this.store.setState({ request: { fieldId, offset }, activeFieldId: fieldId });
   }
 }

@@ -30,6 +30,18 @@ export class AppPage {
     for (const name of names) await this.getControl('button', name).click();
   }
 
+  /** Holds the pointer down on `target` until `result` appears. */
+  async pressAndHold(target, result) {
+    await target.hover();
+    await this.page.mouse.down();
+    await expect(result).toBeVisible();
+    await this.page.mouse.up();
+  }
+
+  async sendIntent(intent) {
+    await this.page.evaluate((value) => simulator.links.sendIntent(value), intent);
+  }
+
   async fillField(name, text) {
     await this.getControl('textbox', name).fill(text);
   }

@@ -45,7 +45,7 @@ export function ChecklistEditor(): ReactNode {
   const isAddItemDocked = viewportHeight > 0 && contentHeight > viewportHeight + 1;
 
   useEffect(() => {
-    if (!activeFieldId || !editor.focus.isFocused(activeFieldId)) return;
+    if (!activeFieldId || !editor.focus.shouldFollowCaret(activeFieldId)) return;
     const offset = viewport.getRevealOffset(rowKeys, activeFieldId);
     if (offset !== null) listRef.current?.scrollToOffset({ offset, animated: false });
   }, [editor, viewport, activeFieldId, rowKeys, viewportHeight, contentHeight]);

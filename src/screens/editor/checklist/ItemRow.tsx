@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import {
@@ -8,9 +8,9 @@ import {
   deleteItem,
   joinWithItemAbove,
   setItemChecked,
-  shiftItem,
   splitAtSelection,
 } from './checklistCommands';
+import { DragHandle } from './DragHandle';
 import { ItemSuggestions } from './ItemSuggestions';
 import { Checkbox } from '../../../components/Checkbox';
 import { Icon } from '../../../components/Icon';
@@ -50,22 +50,7 @@ export const ItemRow = memo(function ItemRow({
       style={isDragged && [styles.dragged, { backgroundColor: palette.surface }]}
     >
       <View style={styles.row}>
-        <Pressable
-          role="button"
-          testID="drag-handle"
-          aria-label={t('checklist.reorder', { name })}
-          accessibilityActions={[
-            { name: 'moveUp', label: t('checklist.moveUp') },
-            { name: 'moveDown', label: t('checklist.moveDown') },
-          ]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            shiftItem(editor, itemId, nativeEvent.actionName === 'moveUp' ? -1 : 1)
-          }
-          onPressIn={onDragStart}
-          style={[layout.touchTarget, styles.secondary]}
-        >
-          <Icon name="grip" size={18} />
-        </Pressable>
+        <DragHandle itemId={itemId} name={name} isDragged={isDragged} onDragStart={onDragStart} />
         <Touchable
           role="checkbox"
           aria-label={name}
@@ -107,7 +92,6 @@ const TEXT_PADDING = (size.touchTarget - typography.body.lineHeight) / 2;
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingEnd: 6 },
   dragged: { borderRadius: radius.md, boxShadow: FLOATING_SHADOW },
-  secondary: { opacity: 0.7 },
   checkbox: { paddingEnd: space.md },
   text: {
     ...typography.body,

@@ -15,6 +15,8 @@ import { getContentText, isDraftEmpty } from '../../../model/note';
 import { postToast } from '../../../store/toasts';
 import { reportSplitLines } from '../checklist/checklistCommands';
 import type { SessionProps } from '../editorContext';
+import { VersionsSheet } from './VersionsSheet';
+import { openOverlay } from '../../../store/overlays';
 
 export function MoreSheet({ session }: SessionProps): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +24,7 @@ export function MoreSheet({ session }: SessionProps): ReactNode {
   const { navigation } = useAppNavigation();
   const { archiveNotes, unarchiveNotes, trashNotes } = useNoteActions();
   // A snapshot, so that the rows do not change while the sheet slides away.
-  const [{ noteId, attributes, history }] = useState(session.state);
+  const [{ noteId, attributes, history, locked }] = useState(session.state);
   const draft = history.present;
   const isChecklist = draft.content.type === 'checklist';
   const isEmpty = isDraftEmpty(draft);
@@ -63,6 +65,13 @@ export function MoreSheet({ session }: SessionProps): ReactNode {
         label={t(isChecklist ? 'more.toText' : 'more.toChecklist')}
         onPress={convertNote}
       />
+      {!locked && (
+        <SheetAction
+          icon="history"
+          label={t('versions.title')}
+          onPress={() => openOverlay(<VersionsSheet session={session} />)}
+        />
+      )}
       <Divider />
       <SheetAction icon="copy" label={t('more.copy')} disabled={isEmpty} onPress={copyContent} />
       <SheetAction icon="clone" label={t('more.clone')} disabled={isEmpty} onPress={cloneAndOpen} />
