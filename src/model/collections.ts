@@ -21,3 +21,9 @@ export function splitIntoBatches<Value>(values: readonly Value[], batchSize: num
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
+
+export function indexById<Value extends { id: string }>(
+  values: readonly Value[],
+): Map<string, Value> {
+  return new Map(values.map((value) => [value.id, value]));
+}

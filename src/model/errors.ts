@@ -9,6 +9,9 @@ export type ErrorCode =
   | 'databaseTooNew'
   | 'databaseInUse'
   | 'encryptionUnavailable'
+  | 'nameEmpty'
+  | 'nameTooLong'
+  | 'nameTaken'
   | 'nothingToCapture'
   | 'noteMissing'
   | 'noteTrashed';

@@ -7,5 +7,7 @@ export type StackRoutes = {
   Main: { screen: DrawerRoute } | undefined;
   /** With a template, the editor starts a note if `noteId` is not stored. */
   Editor: { noteId: string; template?: NoteTemplate };
+  Search: undefined;
+  Labels: undefined;
   Settings: undefined;
 };

@@ -1,10 +1,13 @@
+import type { Highlights } from './search';
+import type { SortOrder } from './settings';
 import type { NoteSummary } from './summary';
 
-export type Section = 'pinned' | 'others';
+/** A number is a color id. */
+export type Section = 'pinned' | 'others' | number;
 
 export type GridEntry =
   | { type: 'heading'; key: string; section: Section }
-  | { type: 'note'; key: string; note: NoteSummary };
+  | { type: 'note'; key: string; note: NoteSummary; highlights?: Highlights };
 
 /** Inserts a heading wherever the section changes in a sorted list. Null means no heading. */
 export function buildGridEntries(
@@ -24,10 +27,11 @@ export function buildGridEntries(
   return entries;
 }
 
-export function buildSectionedEntries(notes: readonly NoteSummary[]): GridEntry[] {
+export function buildSectionedEntries(notes: readonly NoteSummary[], sort: SortOrder): GridEntry[] {
   const hasPinnedNotes = notes[0]?.pinned ?? false;
   return buildGridEntries(notes, (note) => {
     if (note.pinned) return 'pinned';
+    if (sort === 'color') return note.colorId;
     return hasPinnedNotes ? 'others' : null;
   });
 }

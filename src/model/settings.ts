@@ -8,10 +8,13 @@ export interface Settings {
   theme: (typeof THEME_MODES)[number];
   viewMode: (typeof VIEW_MODES)[number];
   sort: SortOrder;
+  /** Maps a color id to the meaning that the user gave it. */
+  colorNames: Record<string, string>;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   viewMode: 'grid',
   sort: 'edited',
+  colorNames: {},
 };

@@ -3,7 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ServiceContext } from './context';
 import { EditorManager } from './editor/editorManager';
 import { IntentRouter } from './intentRouter';
+import { LabelService } from './labelService';
 import { NoteService } from './noteService';
+import { SearchService } from './searchService';
 import type { Database } from '../db/database';
 import { readSettings, writeSettings } from '../db/settings';
 import type { Settings } from '../model/settings';
@@ -12,6 +14,8 @@ import type { RegionalSettings } from '../ports/system';
 
 export interface Services extends ServiceContext {
   notes: NoteService;
+  labels: LabelService;
+  search: SearchService;
   editors: EditorManager;
   intents: IntentRouter;
   regional: StoreApi<RegionalSettings>;
@@ -54,6 +58,8 @@ export async function createServices(
 
   return {
     ...context,
+    labels: new LabelService(context),
+    search: new SearchService(context),
     notes,
     editors,
     intents,

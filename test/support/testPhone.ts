@@ -10,6 +10,8 @@ import { readListPage } from '../../src/db/noteLists';
 import { readNote, selectNotes } from '../../src/db/noteReads';
 import { insertNote } from '../../src/db/noteWrites';
 import { buildContent } from '../../src/model/draft';
+import { EMPTY_SEARCH_FILTER } from '../../src/model/filters';
+import { parseSearchTerms } from '../../src/model/search';
 import type { Device } from '../../src/ports/device';
 import { createServices, type Services } from '../../src/services/services';
 
@@ -104,6 +106,14 @@ export class TestPhone {
       readListPage(reader, { status: 'active', sort: 'edited', ...query }, 0, this.getTime()),
     );
     return notes.map((note) => note.title);
+  }
+
+  async searchNotes(query, filter = {}) {
+    const criteria = {
+      terms: parseSearchTerms(query),
+      filter: { ...EMPTY_SEARCH_FILTER, ...filter },
+    };
+    return (await this.services.search.searchNotes(criteria)).results;
   }
 
   queryRows(sql, ...params) {
