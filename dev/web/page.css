@@ -38,6 +38,10 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+/* Focus inside a sheet that is still sliding in must not scroll the sheet's container. */
+.phone [role='dialog'] > div > div {
+  overflow: clip;
+}
 .phone [role='button'] {
   user-select: none;
 }

@@ -1,24 +1,33 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../theme/tokens';
 
+interface ChipRowProps {
+  /** Sits at the end of the row and does not scroll. */
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
 /** One row of chips that scrolls sideways. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+export function ChipRow({ trailing, children }: ChipRowProps): ReactNode {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    <View style={[styles.row, Boolean(trailing) && styles.rowWithTrailing]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {trailing}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
+  row: { flexDirection: 'row' },
+  rowWithTrailing: { paddingEnd: 6 },
   content: { gap: space.sm, paddingHorizontal: space.lg },
 });

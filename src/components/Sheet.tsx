@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { ModalRegion } from './ModalRegion';
 import { useOverlay } from '../hooks/useOverlay';
@@ -16,6 +17,8 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 interface SheetProps {
   title: string;
+  /** Replaces the cross, for a sheet whose changes are kept when it closes. */
+  closeLabel?: string;
   children: ReactNode;
 }
 
@@ -30,7 +33,7 @@ function SheetHandle(): ReactNode {
 }
 
 /** A bottom sheet as tall as its content. Show it with `openOverlay`. */
-export function Sheet({ title, children }: SheetProps): ReactNode {
+export function Sheet({ title, closeLabel, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -66,7 +69,11 @@ export function Sheet({ title, children }: SheetProps): ReactNode {
               <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
                 {title}
               </AppText>
-              <IconButton icon="close" label={t('common.close')} onPress={close} />
+              {closeLabel ? (
+                <Button variant="plain" label={closeLabel} onPress={close} />
+              ) : (
+                <IconButton icon="close" label={t('common.close')} onPress={close} />
+              )}
             </View>
             {children}
           </BottomSheetScrollView>

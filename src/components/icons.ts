@@ -6,6 +6,8 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -16,6 +18,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Database from 'lucide-react-native/icons/database';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileText from 'lucide-react-native/icons/file-text';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import History from 'lucide-react-native/icons/history';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -25,15 +28,19 @@ import ListX from 'lucide-react-native/icons/list-x';
 import Lock from 'lucide-react-native/icons/lock';
 import Menu from 'lucide-react-native/icons/menu';
 import Minus from 'lucide-react-native/icons/minus';
+import Palette from 'lucide-react-native/icons/palette';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Rows3 from 'lucide-react-native/icons/rows-3';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Square from 'lucide-react-native/icons/square';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -42,19 +49,24 @@ import X from 'lucide-react-native/icons/x';
 export const ICONS = {
   archive: Archive,
   back: ArrowLeft,
+  calendar: Calendar,
   check: Check,
   checklist: ListChecks,
+  clearFilter: FunnelX,
   clock: Clock,
   clone: CopyPlus,
   close: X,
+  color: Palette,
   copy: Copy,
   database: Database,
   deleteChecked: ListX,
   down: ArrowDown,
+  edit: Pencil,
   expand: ChevronDown,
   grid: LayoutGrid,
   grip: GripVertical,
   history: History,
+  label: Tag,
   link: Link,
   list: Rows3,
   lock: Lock,
@@ -68,7 +80,9 @@ export const ICONS = {
   plus: Plus,
   previous: ChevronLeft,
   redo: Redo2,
+  reminder: Bell,
   restore: RotateCcw,
+  search: Search,
   settings: Settings,
   share: Share2,
   sort: ArrowUpDown,

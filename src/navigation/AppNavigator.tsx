@@ -12,6 +12,8 @@ import type { DrawerRoute, StackRoutes } from '../model/routes';
 import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LabelsScreen } from '../screens/labels/LabelsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
 import { size } from '../theme/tokens';
@@ -64,6 +66,8 @@ export function AppNavigator(): ReactNode {
             component={EditorScreen}
             getId={({ params }) => params.noteId}
           />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Labels" component={LabelsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Navigator>
         {isReady && <IntentNavigator />}

@@ -2,11 +2,17 @@ import { QueryClient } from '@tanstack/react-query';
 
 import type { Database } from '../db/database';
 import type { ListQuery } from '../db/noteLists';
+import type { SearchCriteria } from '../db/search';
 import type { Unsubscribe } from '../ports/system';
 
 /** The first element of a key names the changes that invalidate it. */
 export const cacheKeys = {
   list: (query: ListQuery) => ['notes', 'list', query] as const,
+  search: (criteria: SearchCriteria) => ['notes', 'search', criteria] as const,
+  sharedAttributes: (noteIds: readonly string[]) => ['notes', 'sharedAttributes', noteIds] as const,
+  colorsInUse: ['notes', 'colorsInUse'] as const,
+  labelCounts: ['notes', 'labelCounts'] as const,
+  labels: ['labels'] as const,
   versions: (noteId: string) => ['notes', 'versions', noteId] as const,
 };
 

@@ -3,6 +3,7 @@ export interface Palette {
   page: string;
   surface: string;
   border: string;
+  fieldBorder: string;
   text: string;
   quiet: string;
   accent: string;
@@ -51,6 +52,7 @@ export const LIGHT_PALETTE: Palette = {
   page: '#f9fafb',
   surface: '#ffffff',
   border: '#e5e7eb',
+  fieldBorder: '#8b93a1',
   text: '#1a1a1a',
   quiet: '#4b5563',
   accent: '#2563eb',
@@ -83,6 +85,7 @@ export const DARK_PALETTE: Palette = {
   page: '#111827',
   surface: '#1f2937',
   border: '#374151',
+  fieldBorder: '#6f7888',
   text: '#f9fafb',
   quiet: '#c3c9d3',
   accent: '#93c5fd',

@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { NoteTile } from './NoteTile';
 import { SectionHeading } from './SectionHeading';
-import { useSetting } from '../../hooks/useServices';
 import type { GridEntry } from '../../model/sections';
+import type { Settings } from '../../model/settings';
 import type { NoteSummary } from '../../model/summary';
 import { size, space } from '../../theme/tokens';
 
@@ -15,23 +15,49 @@ const MIN_COLUMN_WIDTH = 220;
 const SCROLL_ANCHORING = { disabled: true };
 
 interface NoteGridProps {
+  /** The grid scrolls back to the top when this changes. */
+  listKey: string;
+  viewMode: Settings['viewMode'];
   entries: readonly GridEntry[];
+  /** Set only during multi-select. */
+  selectedIds?: ReadonlySet<string>;
   onPressNote: (note: NoteSummary) => void;
+  onLongPressNote?: (note: NoteSummary) => void;
   onEndReached: () => void;
 }
 
 export const NoteGrid = memo(function NoteGrid({
+  listKey,
+  viewMode,
   entries,
+  selectedIds,
   onPressNote,
+  onLongPressNote,
   onEndReached,
 }: NoteGridProps): ReactNode {
+  const listRef = useRef<FlashListRef<GridEntry>>(null);
   const { width } = useSafeAreaFrame();
-  const columnCount =
-    useSetting('viewMode') === 'list' ? 1 : Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
+  const columnCount = viewMode === 'list' ? 1 : Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
+
+  useEffect(() => listRef.current?.scrollToTop(), [listKey]);
+
+  function renderEntry({ item: entry }: { item: GridEntry }): ReactElement {
+    if (entry.type === 'heading') return <SectionHeading section={entry.section} />;
+    return (
+      <NoteTile
+        note={entry.note}
+        highlights={entry.highlights}
+        isSelected={selectedIds?.has(entry.key)}
+        onPress={onPressNote}
+        onLongPress={onLongPressNote}
+      />
+    );
+  }
 
   return (
     <FlashList
       key={columnCount}
+      ref={listRef}
       testID="note-grid"
       masonry
       numColumns={columnCount}
@@ -41,14 +67,9 @@ export const NoteGrid = memo(function NoteGrid({
       overrideItemLayout={(itemLayout, entry) => {
         itemLayout.span = entry.type === 'heading' ? columnCount : 1;
       }}
-      renderItem={({ item: entry }) =>
-        entry.type === 'heading' ? (
-          <SectionHeading section={entry.section} />
-        ) : (
-          <NoteTile note={entry.note} onPress={onPressNote} />
-        )
-      }
+      renderItem={renderEntry}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
       contentContainerStyle={styles.content}

@@ -3,16 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tag } from './Tag';
+import { useLabelList } from '../../hooks/useLabelList';
 import { useServices } from '../../hooks/useServices';
 import { getTrashDaysLeft, type NoteSummary } from '../../model/summary';
 import { space } from '../../theme/tokens';
 
+const MAX_LABEL_COUNT = 3;
+
 interface NoteTagsProps {
   note: NoteSummary;
+  showsArchived: boolean;
 }
 
-export function NoteTags({ note }: NoteTagsProps): ReactNode {
+export function NoteTags({ note, showsArchived }: NoteTagsProps): ReactNode {
   const { t } = useTranslation();
+  const labels = useLabelList().filter((label) => note.labelIds.includes(label.id));
   const now = useServices().database.getTime();
 
   const tags = [
@@ -22,6 +27,13 @@ export function NoteTags({ note }: NoteTagsProps): ReactNode {
         icon="clock"
         label={t('trash.daysLeft', { count: getTrashDaysLeft(note.deletedAt, now) })}
       />
+    ),
+    showsArchived && note.archived && (
+      <Tag key="archived" icon="archive" label={t('note.archived')} />
+    ),
+    ...labels.slice(0, MAX_LABEL_COUNT).map(({ id, name }) => <Tag key={id} label={name} />),
+    labels.length > MAX_LABEL_COUNT && (
+      <Tag key="more" label={`+${labels.length - MAX_LABEL_COUNT}`} />
     ),
   ].filter(Boolean);
 

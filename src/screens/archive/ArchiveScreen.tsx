@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { NoteCollection } from '../../components/notes/NoteCollection';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { BulkActions } from '../../components/selection/BulkActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useServices';
 
@@ -15,8 +16,8 @@ export function ArchiveScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader leading="menu" title={t('archive.title')} />
       <NoteCollection
+        header={<ScreenHeader leading="menu" title={t('archive.title')} />}
         query={{ status: 'archived', sort }}
         emptyState={
           <EmptyState
@@ -25,6 +26,7 @@ export function ArchiveScreen(): ReactNode {
             hint={t('archive.emptyHint')}
           />
         }
+        renderActions={(selection) => <BulkActions {...selection} isArchived />}
         onPressNote={showNote}
       />
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useEditor, useEditorState } from './editorContext';
+import { openColorSheet, openLabelSheet } from './sheets/openSheets';
 import { IconButton } from '../../components/IconButton';
 import { usePalette } from '../../hooks/usePalette';
 import { space } from '../../theme/tokens';
@@ -12,6 +13,7 @@ export function EditorToolbar(): ReactNode {
   const palette = usePalette();
   const { session } = useEditor();
   const attributes = useEditorState((state) => state.attributes);
+  const hasLabels = useEditorState((state) => state.labelIds.length > 0);
 
   return (
     <ScrollView
@@ -22,6 +24,18 @@ export function EditorToolbar(): ReactNode {
       style={[styles.bar, { borderColor: palette.subtleFill }]}
       contentContainerStyle={styles.tools}
     >
+      <IconButton
+        icon="color"
+        label={t('tools.color')}
+        isActive={attributes.colorId !== 0}
+        onPress={() => openColorSheet(session)}
+      />
+      <IconButton
+        icon="label"
+        label={t('tools.labels')}
+        isActive={hasLabels}
+        onPress={() => openLabelSheet(session)}
+      />
       <IconButton
         icon="pin"
         label={t(attributes.pinned ? 'tools.unpin' : 'tools.pin')}

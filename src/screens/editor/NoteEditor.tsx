@@ -7,6 +7,7 @@ import { type Editor, EditorContext, type SessionProps, useEditorState } from '.
 import { BODY_FIELD, EditorFocus } from './editorFocus';
 import { EditorHeader } from './EditorHeader';
 import { EditorToolbar } from './EditorToolbar';
+import { NoteChips } from './NoteChips';
 import { TextEditor } from './TextEditor';
 import { TitleInput } from './TitleInput';
 import { SaveFailureBanner } from '../../components/SaveFailureBanner';
@@ -42,6 +43,7 @@ function EditorLayout(): ReactNode {
       <View style={[layout.fill, layout.readableWidth]}>
         <SaveFailureBanner />
         <TitleInput />
+        <NoteChips />
         {type === 'text' ? <TextEditor /> : <ChecklistEditor />}
       </View>
       <EditorToolbar />

@@ -3,22 +3,29 @@ import { useTranslation } from 'react-i18next';
 
 import { type CreateAction, CreateMenu } from './CreateMenu';
 import { FloatingButton } from './FloatingButton';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { NoteTemplate } from '../../model/note';
 import { openOverlay } from '../../store/overlays';
 
 interface CreateButtonProps {
-  onCreate: (template: NoteTemplate) => void;
+  /** What a new note takes from Home's filter. */
+  defaults: Partial<NoteTemplate>;
 }
 
-export function CreateButton({ onCreate }: CreateButtonProps): ReactNode {
+export function CreateButton({ defaults }: CreateButtonProps): ReactNode {
+  const { startNote } = useAppNavigation();
   const { t } = useTranslation();
 
   const actions: CreateAction[] = [
-    { icon: 'text', label: t('home.newNote'), onPress: () => onCreate({ type: 'text' }) },
+    {
+      icon: 'text',
+      label: t('home.newNote'),
+      onPress: () => startNote({ ...defaults, type: 'text' }),
+    },
     {
       icon: 'checklist',
       label: t('home.newChecklist'),
-      onPress: () => onCreate({ type: 'checklist' }),
+      onPress: () => startNote({ ...defaults, type: 'checklist' }),
     },
   ];
 
@@ -27,7 +34,7 @@ export function CreateButton({ onCreate }: CreateButtonProps): ReactNode {
       icon="plus"
       aria-label={t('home.create')}
       onPress={() => openOverlay(<CreateMenu actions={actions} />)}
-      onLongPress={() => onCreate({ type: 'text' })}
+      onLongPress={() => startNote({ ...defaults, type: 'text' })}
     />
   );
 }

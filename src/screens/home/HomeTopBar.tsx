@@ -3,15 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePalette } from '../../hooks/usePalette';
 import { useServices, useSetting } from '../../hooks/useServices';
 import { SORT_ORDERS } from '../../model/settings';
 import { openOverlay } from '../../store/overlays';
 import { layout } from '../../theme/layout';
-import { radius, space } from '../../theme/tokens';
+import { radius, size, space } from '../../theme/tokens';
 
 export function HomeTopBar(): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +46,15 @@ export function HomeTopBar(): ReactNode {
         style={pillStyle}
         onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
       />
-      <View style={layout.fill} />
+      <Touchable
+        style={[layout.row, pillStyle, styles.search]}
+        onPress={() => navigation.navigate('Search')}
+      >
+        <Icon name="search" size={18} />
+        <AppText tone="quiet" numberOfLines={1} style={layout.shrink}>
+          {t('search.title')}
+        </AppText>
+      </Touchable>
       <IconButton
         icon={otherViewMode}
         label={t(`view.${otherViewMode}`)}
@@ -56,5 +67,12 @@ export function HomeTopBar(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingStart: space.lg },
+  search: {
+    flex: 1,
+    minHeight: size.touchTarget,
+    marginStart: space.sm,
+    marginEnd: space.xs,
+    paddingHorizontal: space.md,
+  },
   pill: { borderWidth: 1, borderRadius: radius.pill },
 });

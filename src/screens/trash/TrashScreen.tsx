@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TrashActions } from './TrashActions';
 import { TrashedNoteSheet } from './TrashedNoteSheet';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -34,8 +35,8 @@ export function TrashScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader leading="menu" title={t('trash.title')} />
       <NoteCollection
+        header={<ScreenHeader leading="menu" title={t('trash.title')} />}
         query={{ status: 'trashed', sort: 'edited' }}
         banner={
           <Banner icon="clock" message={t('trash.retention')} style={layout.gutterMargin}>
@@ -45,6 +46,7 @@ export function TrashScreen(): ReactNode {
         emptyState={
           <EmptyState icon="trash" title={t('trash.emptyTitle')} hint={t('trash.retention')} />
         }
+        renderActions={(selection) => <TrashActions {...selection} />}
         onPressNote={openTrashedNote}
       />
     </Screen>

@@ -4,7 +4,9 @@ import { confirmAction } from '../../components/Dialog';
 import { useServices } from '../../hooks/useServices';
 
 /** Returns a function that deletes notes for good once the user confirms. */
-export function usePermanentDelete(): (noteIds: readonly string[]) => Promise<void> {
+export function usePermanentDelete(
+  onDeleted?: () => void,
+): (noteIds: readonly string[]) => Promise<void> {
   const { t } = useTranslation();
   const { notes } = useServices();
 
@@ -15,6 +17,9 @@ export function usePermanentDelete(): (noteIds: readonly string[]) => Promise<vo
       confirmLabel: t('trash.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await notes.deletePermanently(noteIds);
+    if (!isConfirmed) return;
+
+    await notes.deletePermanently(noteIds);
+    onDeleted?.();
   };
 }

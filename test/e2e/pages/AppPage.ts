@@ -42,6 +42,19 @@ export class AppPage {
     await this.page.evaluate((value) => simulator.links.sendIntent(value), intent);
   }
 
+  async toggleCheckboxes(...names) {
+    for (const name of names) await this.getControl('checkbox', name).click();
+  }
+
+  async chooseOption(name) {
+    await this.getControl('radio', name).click();
+  }
+
+  async saveName(name) {
+    await this.fillField('Name', name);
+    await this.pressButtons('Save');
+  }
+
   async fillField(name, text) {
     await this.getControl('textbox', name).fill(text);
   }

@@ -24,9 +24,22 @@ export class EditorPage {
   }
 
   /** Writes a note and returns to Home. */
-  async writeNote(fields) {
+  async writeNote({ label = '', color = '', ...fields }) {
     await this.startNote(fields);
+    if (label) await this.assignLabel(label);
+    if (color) {
+      await this.app.pressButtons('Colour');
+      await this.app.chooseOption(color);
+    }
     await this.app.pressButtons('Back');
+  }
+
+  async assignLabel(name) {
+    await this.app.pressButtons('Labels');
+    await this.app.fillField('Find or create a label', name);
+    await this.app.page.keyboard.press('Enter');
+    await expect(this.app.getControl('checkbox', name)).toBeChecked();
+    await this.app.pressButtons('Done');
   }
 
   async startChecklist(lines) {

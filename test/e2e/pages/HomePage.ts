@@ -8,9 +8,7 @@ export class HomePage {
 
   get tiles() {
     const { page } = this.app;
-    return page
-      .getByTestId('note-tile')
-      .and(page.getByRole('button').or(page.getByRole('checkbox')));
+    return page.getByTestId('note-tile').and(page.getByRole('button'));
   }
 
   getTile(text) {
@@ -19,6 +17,10 @@ export class HomePage {
 
   async openTile(text) {
     await this.getTile(text).click();
+  }
+
+  async selectTile(text) {
+    await this.app.pressAndHold(this.getTile(text), this.app.getText('1 selected'));
   }
 
   async openFromDrawer(name) {

@@ -75,7 +75,7 @@ export const ItemRow = memo(function ItemRow({
           onBackspaceAtStart={() => joinWithItemAbove(editor, itemId)}
         />
         <Touchable
-          aria-label={t('checklist.deleteItem', { name })}
+          aria-label={t('common.deleteNamed', { name })}
           style={layout.touchTarget}
           onPress={() => deleteItem(editor, itemId)}
         >

@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { SearchCriteria } from '../../db/search';
+import { useServices } from '../../hooks/useServices';
+import type { GridEntry } from '../../model/sections';
+import { cacheKeys } from '../../store/queryClient';
+
+interface SearchResults {
+  /** Undefined until the first search has finished. */
+  entries: GridEntry[] | undefined;
+  matchCount: number;
+  loadMore: () => void;
+}
+
+/** The criteria are the cache key, so a slow earlier search can never replace a newer one. */
+export function useSearchResults(criteria: SearchCriteria): SearchResults {
+  const { search } = useServices();
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: cacheKeys.search(criteria),
+    queryFn: ({ pageParam, signal }) =>
+      pageParam.length === 0
+        ? search.searchNotes(criteria, signal)
+        : search.loadPage(pageParam, criteria.terms),
+    initialPageParam: [] as string[],
+    getNextPageParam: ({ remainingIds }) => (remainingIds.length > 0 ? remainingIds : null),
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+    throwOnError: true,
+  });
+
+  const entries = useMemo(
+    () =>
+      data?.pages
+        .flatMap((page) => page.results)
+        .map((result): GridEntry => ({ type: 'note', key: result.note.id, ...result })),
+    [data],
+  );
+
+  return {
+    entries,
+    matchCount: (entries?.length ?? 0) + (data?.pages.at(-1)?.remainingIds.length ?? 0),
+    loadMore: () => hasNextPage && void fetchNextPage({ cancelRefetch: false }),
+  };
+}
