@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import en from './src/i18n/locales/en.json';
+
 const APPLICATION_ID = 'app.tickfold';
 const ACCENT_COLOR = '#2563eb';
 
@@ -28,6 +30,9 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    './plugins/withoutPushEntitlement.js',
+    ['expo-calendar', { calendarPermission: en.permissions.calendar, remindersPermission: false }],
+    ['expo-notifications', { icon: './assets/notification.png', color: ACCENT_COLOR }],
     ['expo-sqlite', { useSQLCipher: true }],
     'expo-secure-store',
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain'] } }],

@@ -1,8 +1,14 @@
+import { SimulatedCalendarApp } from './calendarApp';
+import { createCalendarModule } from './calendarModule';
 import { SimulatedDisk } from './disk';
 import { SimulatedLinks } from './links';
+import { SimulatedNotifications } from './notifications';
+import { SimulatedPermissions } from './permissions';
 import type { KeyValueStorage } from './persistedStore';
 import { SimulatedSecrets } from './secrets';
 import { SimulatedSystem } from './system';
+import { createCalendarAdapter } from '../../src/device/calendar/calendarAdapter';
+import type { PhonePlatform } from '../../src/device/calendar/eventCodec';
 import { createEncryptedDatabase, type DatabaseDriver } from '../../src/device/encryptedDatabase';
 import type { CryptoPort } from '../../src/ports/crypto';
 import type { Device } from '../../src/ports/device';
@@ -10,14 +16,20 @@ import type { Device } from '../../src/ports/device';
 /** The controls of the simulated phone, for the device panel and for tests. */
 export interface Simulator {
   disk: SimulatedDisk;
+  permissions: SimulatedPermissions;
+  calendar: SimulatedCalendarApp;
+  notifications: SimulatedNotifications;
   links: SimulatedLinks;
   secrets: SimulatedSecrets;
   system: SimulatedSystem;
 }
 
+type HeadlessDevice = Omit<Device, 'views'>;
+
 interface SimulatorOptions {
   driver: DatabaseDriver;
   storage: KeyValueStorage;
+  platform?: PhonePlatform;
 }
 
 export const webCrypto: CryptoPort = {
@@ -26,18 +38,26 @@ export const webCrypto: CryptoPort = {
 };
 
 /** Builds a phone out of stand-ins that run in both Node and the browser. */
-export function createSimulatedDevice({ driver, storage }: SimulatorOptions): {
-  device: Device;
+export function createSimulatedDevice({
+  driver,
+  storage,
+  platform = 'android',
+}: SimulatorOptions): {
+  device: HeadlessDevice;
   simulator: Simulator;
 } {
+  const permissions = new SimulatedPermissions(storage);
   const simulator: Simulator = {
+    permissions,
+    calendar: new SimulatedCalendarApp(storage),
+    notifications: new SimulatedNotifications(storage, permissions),
     disk: new SimulatedDisk(),
     links: new SimulatedLinks(),
     secrets: new SimulatedSecrets(storage),
     system: new SimulatedSystem(),
   };
 
-  const device: Device = {
+  const device: HeadlessDevice = {
     databaseFile: createEncryptedDatabase(
       simulator.disk.wrapDriver(driver),
       simulator.secrets,
@@ -45,6 +65,11 @@ export function createSimulatedDevice({ driver, storage }: SimulatorOptions): {
     ),
     secrets: simulator.secrets,
     crypto: webCrypto,
+    calendar: createCalendarAdapter(
+      createCalendarModule(simulator.calendar, permissions, platform),
+      platform,
+    ),
+    notifications: simulator.notifications,
     links: simulator.links,
     system: simulator.system.port,
   };

@@ -27,6 +27,12 @@ export class SimulatedSystem {
     dragActivationDistance: 1,
   };
 
+  /** The user visits another app and comes back. */
+  leaveAndReturn(): void {
+    this.setActivity('background');
+    this.setActivity('active');
+  }
+
   setActivity(activity: AppActivity): void {
     this.store.setState({ activity });
   }

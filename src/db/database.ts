@@ -10,7 +10,11 @@ import type { Unsubscribe } from '../ports/system';
 export interface Change {
   noteIds: Set<string>;
   /** Changed tables, other than those that hold a note's own fields. */
-  tables: Set<'labels'>;
+  tables: Set<'labels' | 'calendarLinks'>;
+  /** True if a note may have gained or lost a date or a reminder. */
+  affectsSchedule?: boolean;
+  /** True if a locked note was written. Any copy of its plain text has to go at once. */
+  hasLockedNote?: boolean;
   settings: Partial<Settings>;
   /** Lets a writer recognise its own change. */
   origin?: object;

@@ -74,6 +74,16 @@ export const MIGRATIONS: readonly string[] = [
   ) WITHOUT ROWID;
   CREATE INDEX note_labels_by_label ON note_labels (label_id);
 
+  CREATE TABLE calendar_links (
+    note_id TEXT PRIMARY KEY NOT NULL REFERENCES notes ON DELETE CASCADE,
+    link TEXT NOT NULL
+  );
+
+  CREATE TABLE reminder_acknowledgements (
+    note_id TEXT PRIMARY KEY NOT NULL REFERENCES notes ON DELETE CASCADE,
+    time INTEGER NOT NULL
+  );
+
   CREATE TABLE versions (
     id INTEGER PRIMARY KEY,
     note_id TEXT NOT NULL REFERENCES notes ON DELETE CASCADE,

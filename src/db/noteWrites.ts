@@ -48,6 +48,10 @@ export async function putNotes(transaction: Transaction, notes: readonly Note[])
     JSON.stringify(notes.flatMap(({ id, labelIds }) => labelIds.map((labelId) => [id, labelId]))),
   );
   announceNotes(transaction, noteIds);
+  transaction.change.affectsSchedule ||= notes.some(
+    (note) => note.date !== null || note.reminder !== null,
+  );
+  transaction.change.hasLockedNote ||= notes.some((note) => note.locked);
 }
 
 export async function insertNote(transaction: Transaction, fields: NewNote): Promise<Note> {
@@ -104,6 +108,7 @@ export async function writeAttributes(
   attributes: Partial<NoteAttributes>,
 ): Promise<void> {
   await recordLocalChange(transaction, noteIds, encodeAttributes(attributes));
+  transaction.change.affectsSchedule ||= 'date' in attributes || 'reminder' in attributes;
 }
 
 /** Replaces the `stored` title and content with `next`, and returns the new text revision. */
@@ -118,6 +123,7 @@ export async function writeDraft(
   if (!row) throw new Error(`Cannot write a draft: note id ${stored.id} is missing or purged.`);
 
   await writeItemChanges(transaction, stored.id, getItems(stored.content), getItems(next.content));
+  transaction.change.hasLockedNote ||= next.locked;
   return row.textRevision;
 }
 

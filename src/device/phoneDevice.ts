@@ -1,3 +1,6 @@
+import * as ExpoCalendar from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+
 import { createEncryptedDatabase } from './encryptedDatabase';
 import { links } from './links';
 import { nativeCrypto } from './nativeCrypto';
@@ -5,12 +8,18 @@ import { secrets } from './secrets';
 import { sqliteDriver } from './sqliteDriver';
 import { system } from './system';
 import type { Device } from '../ports/device';
+import { createCalendarAdapter } from './calendar/calendarAdapter';
+import { notifications } from './notifications';
+import { TimePicker } from './TimePicker';
 
 export function createPhoneDevice(): Device {
   return {
     databaseFile: createEncryptedDatabase(sqliteDriver, secrets, nativeCrypto),
     secrets,
     crypto: nativeCrypto,
+    calendar: createCalendarAdapter(ExpoCalendar, Platform.OS === 'ios' ? 'ios' : 'android'),
+    notifications,
+    views: { TimePicker },
     links,
     system,
   };

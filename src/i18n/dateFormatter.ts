@@ -2,6 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import { i18n } from './index';
+import type { NoteDate } from '../model/note';
+import { getStartTime } from '../model/noteDate';
 import type { RegionalSettings } from '../ports/system';
 
 type Instant = Date | number;
@@ -15,6 +17,13 @@ const FORMAT_OPTIONS = {
   time12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
   time24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export function formatDuration(minutes: number): string {
+  const isWholeHours = minutes > 0 && minutes % 60 === 0;
+  return isWholeHours
+    ? i18n.t('date.hours', { count: minutes / 60 })
+    : i18n.t('date.minutes', { count: minutes });
+}
 
 // Constructing a DateTimeFormat is slow, above all in Hermes.
 const formatCache = new Map<string, Intl.DateTimeFormat>();
@@ -50,6 +59,16 @@ export class DateFormatter {
     if (dayOffset === 0) return i18n.t('date.today');
     if (dayOffset === 1) return i18n.t('date.tomorrow');
     return this.formatAs(isSameYear(instant, now) ? 'day' : 'dayWithYear', instant);
+  }
+
+  formatNoteDate(date: NoteDate): string {
+    return date.allDay ? this.formatDay(getStartTime(date)) : this.formatDayAndTime(date.startAt);
+  }
+
+  formatTimeSpan(date: NoteDate): string {
+    return date.allDay
+      ? i18n.t('date.allDay')
+      : `${this.formatTime(date.startAt)} – ${this.formatTime(date.endAt)}`;
   }
 
   formatDayAndTime(instant: Instant): string {

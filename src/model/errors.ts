@@ -12,6 +12,9 @@ export type ErrorCode =
   | 'nameEmpty'
   | 'nameTooLong'
   | 'nameTaken'
+  | 'calendarFailed'
+  | 'timeInPast'
+  | 'noteEmpty'
   | 'nothingToCapture'
   | 'noteMissing'
   | 'noteTrashed';
@@ -30,4 +33,9 @@ export class AppError extends Error {
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof AppError && codes.includes(error.code);
+}
+
+/** Returns the `code` that native modules and Firebase put on their errors, or "". */
+export function getLibraryErrorCode(error: unknown): string {
+  return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
 }

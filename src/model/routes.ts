@@ -1,6 +1,6 @@
 import type { NoteTemplate } from './note';
 
-export type DrawerRoute = 'Home' | 'Archive' | 'Trash';
+export type DrawerRoute = 'Home' | 'Agenda' | 'Archive' | 'Trash';
 
 /** Route types live below the navigators, so that screens can import them without a cycle. */
 export type StackRoutes = {

@@ -10,6 +10,7 @@ export interface Settings {
   sort: SortOrder;
   /** Maps a color id to the meaning that the user gave it. */
   colorNames: Record<string, string>;
+  lastCalendarId: string | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -17,4 +18,5 @@ export const DEFAULT_SETTINGS: Settings = {
   viewMode: 'grid',
   sort: 'edited',
   colorNames: {},
+  lastCalendarId: null,
 };

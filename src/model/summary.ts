@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { getProgress, type Progress } from './checklist';
 import { TRASH_RETENTION_DAYS } from './limits';
-import type { ParsedItem } from './listText';
+import { formatItem, type ParsedItem } from './listText';
 import { getPublicContent, isBlank, type NoteAttributes, type StoredDraft } from './note';
 import { getFirstLine, truncateText } from './text';
 
@@ -60,4 +60,10 @@ export const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * millisecondsInDay;
 export function getTrashDaysLeft(deletedAt: number, now: number): number {
   const daysLeft = Math.ceil((deletedAt + TRASH_RETENTION_MS - now) / millisecondsInDay);
   return Math.min(TRASH_RETENTION_DAYS, daysLeft);
+}
+
+/** Returns a preview as plain text, or null for a locked note. */
+export function formatPreview(preview: Preview): string | null {
+  if (preview.type === 'locked') return null;
+  return preview.type === 'text' ? preview.text : preview.items.map(formatItem).join('\n');
 }

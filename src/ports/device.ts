@@ -1,7 +1,10 @@
+import type { CalendarPort } from './calendar';
 import type { CryptoPort } from './crypto';
 import type { LinkPort } from './links';
+import type { NotificationPort } from './notifications';
 import type { DatabaseFile, SecretStore } from './storage';
 import type { SystemPort } from './system';
+import type { NativeViews } from './views';
 
 /** Everything that an entry point hands to the app. */
 export interface Device {
@@ -10,4 +13,7 @@ export interface Device {
   crypto: CryptoPort;
   system: SystemPort;
   links: LinkPort;
+  calendar: CalendarPort;
+  notifications: NotificationPort;
+  views: NativeViews;
 }

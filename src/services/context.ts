@@ -14,6 +14,8 @@ export interface ServiceContext {
   reportError: (error: unknown) => void;
   /** Calls the listener each time the app returns to the foreground. */
   onForeground: (listener: () => void) => void;
+  /** Wraps a call that shows a picker, share sheet or permission dialog over the app. */
+  runSystemUi: <Result>(showUi: () => Promise<Result>) => Promise<Result>;
   /** Registers work to do before the database closes. */
   addCleanup: (cleanup: () => void | Promise<void>) => void;
 }

@@ -22,6 +22,12 @@ export class IntentRouter {
     );
   }
 
+  listenForNotificationTaps(): Unsubscribe {
+    return this.context.device.notifications.onTap((noteId) =>
+      this.store.setState({ target: { type: 'note', noteId } }),
+    );
+  }
+
   publishShortcuts(): Promise<void> {
     return this.context.device.links.setShortcuts([
       { title: i18n.t('home.newNote'), url: buildNewNoteLink('text'), icon: 'compose' },

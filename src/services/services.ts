@@ -11,6 +11,9 @@ import { readSettings, writeSettings } from '../db/settings';
 import type { Settings } from '../model/settings';
 import type { Device } from '../ports/device';
 import type { RegionalSettings } from '../ports/system';
+import { CalendarService } from './calendar/calendarService';
+import { ReminderService } from './reminderService';
+import { SystemUiTracker } from './systemUi';
 
 export interface Services extends ServiceContext {
   notes: NoteService;
@@ -18,6 +21,8 @@ export interface Services extends ServiceContext {
   search: SearchService;
   editors: EditorManager;
   intents: IntentRouter;
+  calendar: CalendarService;
+  reminders: ReminderService;
   regional: StoreApi<RegionalSettings>;
   changeSettings(patch: Partial<Settings>): Promise<void>;
   /** Starts the launch work that the first screen does not wait for. */
@@ -36,12 +41,14 @@ export async function createServices(
     if (Object.keys(change.settings).length > 0) settings.setState(change.settings);
   });
 
+  const systemUi = new SystemUiTracker(database.getTime);
   const cleanups: (() => void | Promise<void>)[] = [];
   const context: ServiceContext = {
     device,
     database,
     settings,
     reportError,
+    runSystemUi: systemUi.runSystemUi,
     onForeground: (listener) =>
       cleanups.push(
         device.system.onActivityChange((activity) => activity === 'active' && listener()),
@@ -51,6 +58,8 @@ export async function createServices(
 
   const notes = new NoteService(context);
   const editors = new EditorManager(context);
+  const calendar = new CalendarService(context);
+  const reminders = new ReminderService(context);
   const intents = new IntentRouter(context, notes);
 
   const regional = createStore(() => device.system.getRegionalSettings());
@@ -64,11 +73,15 @@ export async function createServices(
     editors,
     intents,
     regional,
+    calendar,
+    reminders,
     changeSettings: (patch) => database.write((transaction) => writeSettings(transaction, patch)),
 
     startBackgroundWork() {
       notes.purgeExpiredTrash().catch(reportError);
       intents.publishShortcuts().catch(reportError);
+      reminders.startWatching();
+      calendar.startWatching();
     },
 
     async stopServices() {

@@ -8,6 +8,7 @@ import type { LabelAssignments } from '../../db/noteLabels';
 import { readNote } from '../../db/noteReads';
 import { insertNote } from '../../db/noteWrites';
 import { assertWithinLimits } from '../../model/draft';
+import { AppError } from '../../model/errors';
 import {
   createHistory,
   type EditHistory,
@@ -100,6 +101,12 @@ export class EditorSession {
     this.pendingLabels = { ...this.pendingLabels, ...assignments };
     this.store.setState({ labelIds: applyAssignments(this.state.labelIds, assignments) });
     this.autosaver.recordChange('immediate');
+  }
+
+  /** Saves now, for an action that needs the note in the database. An empty new note is refused. */
+  async ensureStored(): Promise<void> {
+    await this.autosaver.flushChanges();
+    if (!this.baseline) throw new AppError('noteEmpty');
   }
 
   /** Picks up another writer's change to this note. */

@@ -1,0 +1,32 @@
+import { IN_JSON_ARRAY, type Reader, type Transaction } from './database';
+import { upsertRows } from './upsert';
+import type { CalendarLink } from '../model/calendar';
+
+export async function readCalendarLinks(
+  reader: Reader,
+  noteIds: readonly string[],
+): Promise<CalendarLink[]> {
+  const rows = await reader.query<{ link: string }>(
+    `SELECT link FROM calendar_links WHERE note_id ${IN_JSON_ARRAY}`,
+    JSON.stringify(noteIds),
+  );
+  return rows.map((row) => JSON.parse(row.link) as CalendarLink);
+}
+
+export async function readCalendarLink(
+  reader: Reader,
+  noteId: string,
+): Promise<CalendarLink | null> {
+  const [link] = await readCalendarLinks(reader, [noteId]);
+  return link ?? null;
+}
+
+export async function writeCalendarLink(
+  transaction: Transaction,
+  link: CalendarLink,
+): Promise<void> {
+  await upsertRows(transaction, 'calendar_links', [
+    { note_id: link.noteId, link: JSON.stringify(link) },
+  ]);
+  transaction.change.tables.add('calendarLinks');
+}

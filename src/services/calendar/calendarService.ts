@@ -1,0 +1,255 @@
+import { createStore } from 'zustand/vanilla';
+
+import { WIDE_SEARCH_MONTHS } from './eventFinder';
+import { buildAdoptedLink, LinkReconciler } from './linkReconciler';
+import { readCalendarLink, writeCalendarLink } from '../../db/calendarLinks';
+import type { Change, Transaction } from '../../db/database';
+import { readNote } from '../../db/noteReads';
+import { insertNote, writeAttributes } from '../../db/noteWrites';
+import { readDatedNoteIds } from '../../db/schedule';
+import { i18n } from '../../i18n';
+import type { CalendarLink, DeviceEvent } from '../../model/calendar';
+import { AppError } from '../../model/errors';
+import { buildEventFields, buildLink, hasMarker } from '../../model/eventMerge';
+import { MAX_TITLE_LENGTH } from '../../model/limits';
+import { abbreviateText } from '../../model/summary';
+import { getFirstLine, normalizeText } from '../../model/text';
+import { BackgroundTask } from '../backgroundTask';
+import type { ServiceContext } from '../context';
+
+/** Longer than the autosave interval, so that the event is rewritten only after typing stops. */
+const TEXT_CHANGE_DELAY_MS = 2_500;
+
+export interface EventOptions {
+  calendarId: string;
+  alertMinutesBefore: number | null;
+  includesText: boolean;
+}
+
+function writeAttachedLink(
+  transaction: Transaction,
+  noteId: string,
+  event: DeviceEvent,
+): Promise<void> {
+  const { id: eventId, calendarId, seriesId } = event;
+  return writeCalendarLink(transaction, {
+    ...buildLink(noteId, calendarId, event),
+    status: 'linked',
+    isOwned: false,
+    eventId,
+    seriesId,
+  });
+}
+
+/** The user's actions on calendar links, and the background work that keeps links true. */
+export class CalendarService {
+  readonly store = createStore(() => ({ hasAccess: false }));
+
+  private readonly task: BackgroundTask;
+  private datedIds = new Set<string>();
+  private staleIds: Set<string> | 'all' = new Set();
+
+  constructor(private readonly context: ServiceContext) {
+    this.task = new BackgroundTask(context, () => this.reconcileStaleNotes());
+    this.checkAccess().catch(context.reportError);
+  }
+
+  startWatching(): void {
+    const refreshAll = (): void => void this.refreshLinks().catch(this.context.reportError);
+    this.context.database.subscribe((change) => this.observeChange(change));
+    this.context.onForeground(refreshAll);
+    refreshAll();
+  }
+
+  /** Catches up with the calendar for one note, or for all. */
+  async refreshLinks(noteId?: string): Promise<void> {
+    if (noteId === undefined) this.staleIds = 'all';
+    else this.markStale([noteId]);
+    await this.task.runNow();
+  }
+
+  async requestAccess(): Promise<boolean> {
+    const { calendar } = this.context.device;
+    const hasAccess =
+      (await calendar.hasPermission()) ||
+      (await this.context.runSystemUi(() => calendar.requestPermission()));
+    this.store.setState({ hasAccess });
+    return hasAccess;
+  }
+
+  /** Puts a dated note in the calendar. If its event is already there, that one is linked. */
+  addEvent(
+    noteId: string,
+    { calendarId, alertMinutesBefore, includesText }: EventOptions,
+  ): Promise<void> {
+    return this.runWithLink(noteId, async (previousLink, reconciler) => {
+      const stored = await this.context.database.read((reader) => readNote(reader, noteId));
+      if (!stored?.date) throw new AppError('noteMissing');
+      if (previousLink?.status === 'linked') return;
+
+      const note = { ...stored, date: stored.date };
+      const previousEvent = previousLink?.isOwned
+        ? await reconciler.finder.findLinkedEvent(previousLink)
+        : null;
+      const event =
+        previousEvent ??
+        (await reconciler.finder.findMarkedEvent(noteId, note.date, WIDE_SEARCH_MONTHS));
+      if (event) {
+        const link = previousEvent && previousLink ? previousLink : buildAdoptedLink(note, event);
+        const mayHoldText = includesText || (note.locked && link.includesText);
+        return reconciler.mergeWithEvent(note, event, {
+          ...link,
+          includesText: mayHoldText,
+          eventDate: event.date,
+        });
+      }
+
+      const fields = buildEventFields(note, includesText, i18n.t('note.untitled'));
+      const link = { ...buildLink(noteId, calendarId, fields), includesText };
+      await reconciler.saveLink(link);
+      const eventId = await this.context.device.calendar.createEvent(
+        calendarId,
+        fields,
+        alertMinutesBefore,
+      );
+      await reconciler.saveLink({ ...link, status: 'linked', eventId });
+    });
+  }
+
+  attachEvent(noteId: string, event: DeviceEvent): Promise<void> {
+    return this.task.runExclusively(() =>
+      this.context.database.write(async (transaction) => {
+        await writeAttributes(transaction, [noteId], { date: event.date });
+        await writeAttachedLink(transaction, noteId, event);
+      }),
+    );
+  }
+
+  /** Returns the id of a new note that is attached to the event and named after it. */
+  startNoteForEvent(event: DeviceEvent): Promise<string> {
+    const id = this.context.device.crypto.createId();
+    const title = abbreviateText(getFirstLine(normalizeText(event.title)), MAX_TITLE_LENGTH - 1);
+
+    return this.context.database.write(async (transaction) => {
+      await insertNote(transaction, {
+        id,
+        title,
+        content: { type: 'text', body: '' },
+        locked: false,
+        labelIds: [],
+        date: event.date,
+      });
+      await writeAttachedLink(transaction, id, event);
+      return id;
+    });
+  }
+
+  moveEvent(noteId: string, calendarId: string): Promise<void> {
+    return this.runWithLink(noteId, async (link, reconciler) => {
+      if (!link || link.calendarId === calendarId) return;
+      const event = await this.getWritableEvent(link);
+      if (!event) throw new AppError('calendarFailed');
+
+      const eventId = await this.context.device.calendar.moveEvent(
+        event.id,
+        calendarId,
+        (moveSnapshot) => reconciler.saveLink({ ...link, moveSnapshot }),
+      );
+      await reconciler.saveLink({ ...link, eventId, calendarId });
+    });
+  }
+
+  /** The note keeps its date. Only an event that the app created can be removed. */
+  async unlinkEvent(noteId: string, eventAction: 'keep' | 'remove'): Promise<void> {
+    if (eventAction === 'remove') {
+      await this.runWithLink(noteId, async (link) => {
+        const event = link && (await this.getWritableEvent(link));
+        if (event) await this.context.device.calendar.deleteEvent(event.id);
+      });
+    }
+
+    // This part needs no calendar, so it also ends a link whose calendar keeps failing.
+    await this.task.runExclusively(() =>
+      this.context.database.write(async (transaction) => {
+        const link = await readCalendarLink(transaction, noteId);
+        if (link)
+          await writeCalendarLink(transaction, { ...link, status: 'unlinked', moveSnapshot: null });
+      }),
+    );
+  }
+
+  async removeEventIfTrashed(noteId: string): Promise<void> {
+    const note = await this.context.database.read((reader) => readNote(reader, noteId));
+    if (note?.deletedAt) await this.unlinkEvent(noteId, 'remove');
+  }
+
+  async showEvent({ noteId, eventId }: CalendarLink): Promise<void> {
+    if (eventId !== null)
+      await this.context.runSystemUi(() => this.context.device.calendar.showEvent(eventId));
+    await this.refreshLinks(noteId);
+  }
+
+  private async getWritableEvent({
+    noteId,
+    eventId,
+    isOwned,
+    status,
+  }: CalendarLink): Promise<DeviceEvent | null> {
+    if (!isOwned || status !== 'linked' || eventId === null) return null;
+    const event = await this.context.device.calendar.getEvent(eventId);
+    return event && hasMarker(event, noteId) ? event : null;
+  }
+
+  /** Reconciles the note first, so that `action` sees a link that is true. */
+  private runWithLink(
+    noteId: string,
+    action: (link: CalendarLink | null, reconciler: LinkReconciler) => Promise<void>,
+  ): Promise<void> {
+    return this.task
+      .runExclusively(async () => {
+        const reconciler = new LinkReconciler(this.context);
+        if (await this.checkAccess()) await reconciler.reconcileNotes([noteId]);
+        await action(
+          await this.context.database.read((reader) => readCalendarLink(reader, noteId)),
+          reconciler,
+        );
+      })
+      .catch(throwCalendarError);
+  }
+
+  private async checkAccess(): Promise<boolean> {
+    const hasAccess = await this.context.device.calendar.hasPermission();
+    this.store.setState({ hasAccess });
+    return hasAccess;
+  }
+
+  private markStale(noteIds: readonly string[]): void {
+    if (this.staleIds !== 'all') this.staleIds = new Set([...this.staleIds, ...noteIds]);
+  }
+
+  private observeChange({ noteIds, affectsSchedule, hasLockedNote }: Change): void {
+    const changedIds = [...noteIds].filter(
+      (noteId) => affectsSchedule || this.datedIds.has(noteId),
+    );
+    if (changedIds.length === 0) return;
+
+    this.markStale(changedIds);
+    this.task.scheduleRun(affectsSchedule || hasLockedNote ? 0 : TEXT_CHANGE_DELAY_MS);
+  }
+
+  private async reconcileStaleNotes(): Promise<void> {
+    const { staleIds } = this;
+    this.staleIds = new Set();
+    this.datedIds = new Set(await this.context.database.read(readDatedNoteIds));
+    if (!(await this.checkAccess())) return;
+
+    const noteIds = [...this.datedIds].filter(
+      (noteId) => staleIds === 'all' || staleIds.has(noteId),
+    );
+    await new LinkReconciler(this.context).reconcileNotes(noteIds).catch(throwCalendarError);
+  }
+}
+
+function throwCalendarError(error: unknown): never {
+  throw error instanceof AppError ? error : new AppError('calendarFailed', {}, error);
+}
