@@ -31,6 +31,7 @@ function ReadyApp({ services, children }: { services: Services; children: ReactN
 
   useEffect(() => invalidateOnChange(queryClient, services.database), [queryClient, services]);
   useEffect(() => services.intents.listenForIntents(), [services]);
+  useEffect(() => services.intents.listenForNotificationTaps(), [services]);
   useEffect(() => {
     const timer = setTimeout(services.startBackgroundWork, BACKGROUND_WORK_DELAY_MS);
     return () => clearTimeout(timer);

@@ -51,12 +51,13 @@ function buildDraft(random: SeededRandom, extraLines: string[], createId: () => 
 /**
  * Fills an empty database: 70% text notes of about 400 characters and 30% checklists of 6 to 10
  * items. 60% have the first label, 40% have a color, and every 50th is pinned.
+ * Resolves to false, and changes nothing, if the database is not empty.
  */
 export function insertSampleNotes(
   { database, device }: ServiceContext,
   noteCount: number,
   seed: number,
-): Promise<void> {
+): Promise<boolean> {
   const random = new SeededRandom(seed);
   const { createId } = device.crypto;
 
@@ -64,7 +65,7 @@ export function insertSampleNotes(
     const existingRows = await transaction.query(
       'SELECT 1 FROM notes UNION ALL SELECT 1 FROM labels LIMIT 1',
     );
-    if (existingRows.length > 0) return;
+    if (existingRows.length > 0) return false;
 
     const { now, installId } = transaction;
     const labels = SAMPLE_LABELS.map((name) => ({
@@ -98,5 +99,6 @@ export function insertSampleNotes(
       };
     });
     for (const batch of splitIntoBatches(notes, 1_000)) await putNotes(transaction, batch);
+    return true;
   });
 }

@@ -1,18 +1,33 @@
 import { browserDriver } from './browserDriver';
 import { createBrowserSystem } from './browserSystem';
+import { BrowserTimePicker } from './BrowserTimePicker';
+import type { PhonePlatform } from '../../src/device/calendar/eventCodec';
 import type { Device } from '../../src/ports/device';
 import { createSimulatedDevice, type Simulator } from '../simulator/simulator';
 
 /** The simulated phone, with the browser's own features wherever it has them. */
-export function createBrowserDevice(): { device: Device; simulator: Simulator } {
+export function createBrowserDevice(platform: PhonePlatform): {
+  device: Device;
+  simulator: Simulator;
+} {
   const { device, simulator } = createSimulatedDevice({
     driver: browserDriver,
     storage: localStorage,
+    platform,
   });
 
   document.addEventListener('visibilitychange', () =>
     simulator.system.setActivity(document.hidden ? 'background' : 'active'),
   );
 
-  return { simulator, device: { ...device, system: createBrowserSystem(device.system) } };
+  setInterval(() => simulator.notifications.deliverDueNotifications(Date.now()), 1_000);
+
+  return {
+    simulator,
+    device: {
+      ...device,
+      views: { TimePicker: BrowserTimePicker },
+      system: createBrowserSystem(device.system),
+    },
+  };
 }

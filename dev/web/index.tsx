@@ -8,33 +8,43 @@ import { installBrowserShims } from './browserShims';
 import { App, createRuntime } from '../../src/App';
 import { runAction } from '../../src/store/toasts';
 import { insertSampleNotes } from '../sample/sampleNotes';
+import { DevicePanel } from './panel/DevicePanel';
+import { linkSampleNotes } from '../sample/sampleLinks';
 
 installBrowserShims();
 
-const { device, simulator } = createBrowserDevice();
+const query = new URLSearchParams(location.search);
+const { device, simulator } = createBrowserDevice(
+  query.get('platform') === 'ios' ? 'ios' : 'android',
+);
 const runtime = createRuntime(device);
 
 // Browser tests drive the simulated phone through this global.
 Object.assign(window, { simulator });
 
-const query = new URLSearchParams(location.search);
 const launchLink = query.get('link');
 if (launchLink) simulator.links.sendIntent({ type: 'link', url: launchLink });
 if (query.has('sample')) {
-  runAction(async () =>
-    insertSampleNotes(
-      await runtime.getServices(),
+  runAction(async () => {
+    const services = await runtime.getServices();
+    const wasEmpty = await insertSampleNotes(
+      services,
       Number(query.get('sample')),
       Number(query.get('seed') ?? 1),
-    ),
-  );
+    );
+    if (wasEmpty && query.has('linked'))
+      await linkSampleNotes(services, Number(query.get('linked')));
+  });
 }
 
 function Preview(): ReactNode {
   return (
-    <main className="phone">
-      <App runtime={runtime} />
-    </main>
+    <>
+      <main className="phone">
+        <App runtime={runtime} />
+      </main>
+      <DevicePanel simulator={simulator} />
+    </>
   );
 }
 

@@ -65,3 +65,14 @@ body {
     color: #f9fafb;
   }
 }
+
+.time-picker {
+  min-height: 40px;
+  padding: 0 12px;
+  border: 1px solid #8b93a1;
+  border-radius: 10px;
+  background: none;
+  font:
+    15px system-ui,
+    sans-serif;
+}

@@ -12,7 +12,7 @@ interface Choice<Value> {
   leading?: ReactNode;
 }
 
-interface ChoiceSheetProps<Value> {
+export interface ChoiceSheetProps<Value> {
   title: string;
   choices: readonly Choice<Value>[];
   selected: Value;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -7,7 +7,6 @@ import type { IconName } from './icons';
 import { Touchable, type TouchableProps } from './Touchable';
 import { layout } from '../theme/layout';
 import type { Tone } from '../theme/palette';
-import { size, space } from '../theme/tokens';
 
 export interface ListRowProps extends TouchableProps {
   label: string;
@@ -29,7 +28,7 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactNode {
   return (
-    <Touchable {...props} style={[styles.row, style]}>
+    <Touchable {...props} style={[layout.listRow, style]}>
       {icon ? <Icon name={icon} tone={tone} /> : leading}
       <View style={layout.fill}>
         <AppText tone={tone} numberOfLines={2}>
@@ -45,14 +44,3 @@ export function ListRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    minHeight: size.sheetRow,
-    paddingHorizontal: space.lg,
-    paddingVertical: 6,
-  },
-});

@@ -8,6 +8,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -17,10 +19,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Database from 'lucide-react-native/icons/database';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import History from 'lucide-react-native/icons/history';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -33,23 +38,30 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Square from 'lucide-react-native/icons/square';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Sun from 'lucide-react-native/icons/sun';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Unlink from 'lucide-react-native/icons/unlink';
 import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
+  agenda: CalendarDays,
+  allDay: Sun,
   archive: Archive,
   back: ArrowLeft,
   calendar: Calendar,
+  calendarLinked: CalendarCheck,
   check: Check,
   checklist: ListChecks,
   clearFilter: FunnelX,
@@ -57,15 +69,18 @@ export const ICONS = {
   clone: CopyPlus,
   close: X,
   color: Palette,
+  compose: SquarePen,
   copy: Copy,
   database: Database,
   deleteChecked: ListX,
   down: ArrowDown,
+  duration: Hourglass,
   edit: Pencil,
   expand: ChevronDown,
   grid: LayoutGrid,
   grip: GripVertical,
   history: History,
+  info: Info,
   label: Tag,
   link: Link,
   list: Rows3,
@@ -76,11 +91,13 @@ export const ICONS = {
   moveDown: ArrowDownToLine,
   next: ChevronRight,
   note: StickyNote,
+  open: ExternalLink,
   pin: Pin,
   plus: Plus,
   previous: ChevronLeft,
   redo: Redo2,
   reminder: Bell,
+  repeat: Repeat,
   restore: RotateCcw,
   search: Search,
   settings: Settings,
@@ -91,6 +108,7 @@ export const ICONS = {
   unarchive: ArchiveRestore,
   uncheck: Square,
   undo: Undo2,
+  unlink: Unlink,
   up: ArrowUp,
   warning: TriangleAlert,
 };

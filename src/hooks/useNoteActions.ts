@@ -4,7 +4,8 @@ import { useServices } from './useServices';
 import type { UndoAction } from '../services/context';
 import { postToast } from '../store/toasts';
 
-type NoteAction = (noteIds: readonly string[]) => Promise<void>;
+/** `onExpire` runs once Undo is no longer offered. */
+type NoteAction = (noteIds: readonly string[], onExpire?: () => Promise<void>) => Promise<void>;
 
 type NoteActions = Record<
   'archiveNotes' | 'unarchiveNotes' | 'trashNotes' | 'restoreNotes',
@@ -20,9 +21,9 @@ export function useNoteActions(): NoteActions {
     outcome: 'archived' | 'unarchived' | 'trashed' | 'restored',
     action: (noteIds: readonly string[]) => Promise<UndoAction>,
   ): NoteAction {
-    return async (noteIds) => {
+    return async (noteIds, onExpire) => {
       const undo = await action(noteIds);
-      postToast(t(`toast.${outcome}`, { count: noteIds.length }), { undo });
+      postToast(t(`toast.${outcome}`, { count: noteIds.length }), { undo, onExpire });
     };
   }
 

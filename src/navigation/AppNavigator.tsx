@@ -9,6 +9,7 @@ import { IntentNavigator } from './IntentNavigator';
 import { OverlayHost } from '../components/OverlayHost';
 import { usePalette } from '../hooks/usePalette';
 import type { DrawerRoute, StackRoutes } from '../model/routes';
+import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -38,6 +39,7 @@ function DrawerScreens(): ReactNode {
       }}
     >
       <Drawer.Screen name="Home" component={HomeScreen} />
+      <Drawer.Screen name="Agenda" component={AgendaScreen} />
       <Drawer.Screen name="Archive" component={ArchiveScreen} />
       <Drawer.Screen name="Trash" component={TrashScreen} />
     </Drawer.Navigator>

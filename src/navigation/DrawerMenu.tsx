@@ -49,6 +49,12 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
             isCurrent={currentRoute === 'Home' && labelIds.length === 0}
             onPress={() => showHome([])}
           />
+          <DrawerRow
+            icon="agenda"
+            label={t('agenda.title')}
+            isCurrent={currentRoute === 'Agenda'}
+            onPress={() => goToRoute('Agenda')}
+          />
           <Divider />
           <DrawerLabels
             isDrawerOpen={isOpen}

@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Database } from '../db/database';
 import type { ListQuery } from '../db/noteLists';
 import type { SearchCriteria } from '../db/search';
+import type { TimeRange } from '../model/agenda';
 import type { Unsubscribe } from '../ports/system';
 
 /** The first element of a key names the changes that invalidate it. */
@@ -12,7 +13,13 @@ export const cacheKeys = {
   sharedAttributes: (noteIds: readonly string[]) => ['notes', 'sharedAttributes', noteIds] as const,
   colorsInUse: ['notes', 'colorsInUse'] as const,
   labelCounts: ['notes', 'labelCounts'] as const,
+  agenda: (range: TimeRange) => ['notes', 'agenda', range] as const,
   labels: ['labels'] as const,
+  calendarLink: (noteId: string) => ['calendarLinks', noteId] as const,
+  events: (range: TimeRange, hasAccess: boolean) =>
+    ['calendarLinks', 'events', range, hasAccess] as const,
+  calendars: (hasAccess: boolean) => ['device', 'calendars', hasAccess] as const,
+  permission: (requestId: string) => ['device', 'permission', requestId] as const,
   versions: (noteId: string) => ['notes', 'versions', noteId] as const,
 };
 
@@ -28,7 +35,10 @@ export function createQueryClient(): QueryClient {
 
 export function invalidateOnChange(queryClient: QueryClient, database: Database): Unsubscribe {
   return database.subscribe((change) => {
-    if (change.noteIds.size > 0) void queryClient.invalidateQueries({ queryKey: ['notes'] });
+    // After a lock, covered lists reload too, so that no cache keeps the note's preview.
+    const refetchType = change.hasLockedNote ? 'all' : 'active';
+    if (change.noteIds.size > 0)
+      void queryClient.invalidateQueries({ queryKey: ['notes'], refetchType });
     change.tables.forEach((table) => void queryClient.invalidateQueries({ queryKey: [table] }));
   });
 }

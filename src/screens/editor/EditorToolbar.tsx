@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useEditor, useEditorState } from './editorContext';
-import { openColorSheet, openLabelSheet } from './sheets/openSheets';
+import { CalendarSheet } from './schedule/CalendarSheet';
+import { openColorSheet, openLabelSheet, openReminderSheet } from './sheets/openSheets';
 import { IconButton } from '../../components/IconButton';
 import { usePalette } from '../../hooks/usePalette';
+import { useServices } from '../../hooks/useServices';
+import { getNextOccurrence } from '../../model/reminders';
+import { openOverlay } from '../../store/overlays';
 import { space } from '../../theme/tokens';
 
 export function EditorToolbar(): ReactNode {
@@ -13,6 +17,8 @@ export function EditorToolbar(): ReactNode {
   const palette = usePalette();
   const { session } = useEditor();
   const attributes = useEditorState((state) => state.attributes);
+  const hasReminder =
+    getNextOccurrence(attributes.reminder, useServices().database.getTime()) !== undefined;
   const hasLabels = useEditorState((state) => state.labelIds.length > 0);
 
   return (
@@ -41,6 +47,18 @@ export function EditorToolbar(): ReactNode {
         label={t(attributes.pinned ? 'tools.unpin' : 'tools.pin')}
         isActive={attributes.pinned}
         onPress={() => session.setAttributes({ pinned: !attributes.pinned })}
+      />
+      <IconButton
+        icon="reminder"
+        label={t('tools.reminder')}
+        isActive={hasReminder}
+        onPress={() => openReminderSheet(session)}
+      />
+      <IconButton
+        icon="calendar"
+        label={t('tools.calendar')}
+        isActive={attributes.date !== null}
+        onPress={() => openOverlay(<CalendarSheet session={session} />)}
       />
     </ScrollView>
   );

@@ -6,6 +6,7 @@ import { CreateButton } from './CreateButton';
 import { FilterChips } from './FilterChips';
 import { HomeEmptyState } from './HomeEmptyState';
 import { HomeTopBar } from './HomeTopBar';
+import { MissedReminders } from './MissedReminders';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NoteCollection } from '../../components/notes/NoteCollection';
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactNode {
           <>
             <FilterChips filter={filter} usedColorIds={usedColorIds} />
             <SaveFailureBanner />
+            <MissedReminders />
           </>
         }
         floatingButton={

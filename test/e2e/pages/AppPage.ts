@@ -38,6 +38,10 @@ export class AppPage {
     await this.page.mouse.up();
   }
 
+  async leaveAndReturn() {
+    await this.page.evaluate(() => simulator.system.leaveAndReturn());
+  }
+
   async sendIntent(intent) {
     await this.page.evaluate((value) => simulator.links.sendIntent(value), intent);
   }

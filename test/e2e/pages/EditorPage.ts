@@ -42,6 +42,12 @@ export class EditorPage {
     await this.app.pressButtons('Done');
   }
 
+  async setReminder(time) {
+    await this.app.pressButtons('Reminder');
+    await this.app.fillField('Time', time);
+    await this.app.pressButtons('Set reminder');
+  }
+
   async startChecklist(lines) {
     await this.app.pressButtons('Create', 'New checklist');
     await expect(this.items).toBeFocused();

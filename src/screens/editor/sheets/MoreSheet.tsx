@@ -6,7 +6,9 @@ import { ChecklistOptions } from './ChecklistOptions';
 import { Divider } from '../../../components/Divider';
 import { Sheet } from '../../../components/Sheet';
 import { SheetAction } from '../../../components/SheetAction';
+import { readCalendarLink } from '../../../db/calendarLinks';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCalendarAccess } from '../../../hooks/useCalendarData';
 import { useNoteActions } from '../../../hooks/useNoteActions';
 import { useServices } from '../../../hooks/useServices';
 import { convertDraft } from '../../../model/draft';
@@ -17,10 +19,12 @@ import { reportSplitLines } from '../checklist/checklistCommands';
 import type { SessionProps } from '../editorContext';
 import { VersionsSheet } from './VersionsSheet';
 import { openOverlay } from '../../../store/overlays';
+import { askEventAction } from '../schedule/askEventAction';
 
 export function MoreSheet({ session }: SessionProps): ReactNode {
   const { t } = useTranslation();
-  const { device, notes } = useServices();
+  const { calendar, database, device, notes, runSystemUi } = useServices();
+  const hasCalendarAccess = useCalendarAccess();
   const { navigation } = useAppNavigation();
   const { archiveNotes, unarchiveNotes, trashNotes } = useNoteActions();
   // A snapshot, so that the rows do not change while the sheet slides away.
@@ -54,7 +58,17 @@ export function MoreSheet({ session }: SessionProps): ReactNode {
 
   async function moveToTrash(): Promise<void> {
     await session.autosaver.flushChanges();
-    await trashNotes([noteId]);
+    const link = await database.read((reader) => readCalendarLink(reader, noteId));
+    const eventAction =
+      link?.status === 'linked' && link.isOwned && hasCalendarAccess
+        ? await askEventAction()
+        : 'keep';
+    if (!eventAction) return;
+
+    await trashNotes(
+      [noteId],
+      eventAction === 'remove' ? () => calendar.removeEventIfTrashed(noteId) : undefined,
+    );
   }
 
   return (
@@ -79,7 +93,7 @@ export function MoreSheet({ session }: SessionProps): ReactNode {
         icon="share"
         label={t('more.share')}
         disabled={isEmpty}
-        onPress={() => device.system.shareText(formatDraft(draft))}
+        onPress={() => runSystemUi(() => device.system.shareText(formatDraft(draft)))}
       />
       <Divider />
       <SheetAction

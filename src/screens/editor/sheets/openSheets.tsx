@@ -2,6 +2,7 @@ import { ColorSheet } from '../../../components/sorting/ColorSheet';
 import { LabelSheet } from '../../../components/sorting/LabelSheet';
 import type { EditorSession } from '../../../services/editor/editorSession';
 import { openOverlay } from '../../../store/overlays';
+import { ReminderSheet } from '../schedule/ReminderSheet';
 
 export function openColorSheet(session: EditorSession): void {
   openOverlay(
@@ -10,6 +11,10 @@ export function openColorSheet(session: EditorSession): void {
       onSelect={(colorId) => session.setAttributes({ colorId })}
     />,
   );
+}
+
+export function openReminderSheet(session: EditorSession): void {
+  openOverlay(<ReminderSheet session={session} />);
 }
 
 export function openLabelSheet(session: EditorSession): void {

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { useServices } from '../hooks/useServices';
+import { layout } from '../theme/layout';
+
+/** Explains a refused permission, and links to the phone's settings. */
+export function PermissionNotice({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation();
+  const { device, runSystemUi } = useServices();
+
+  return (
+    <Banner icon="info" message={message} style={layout.gutterMargin}>
+      <Button
+        variant="plain"
+        label={t('common.openSettings')}
+        onPress={() => runSystemUi(() => device.links.openAppSettings())}
+      />
+    </Banner>
+  );
+}
