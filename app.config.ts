@@ -34,7 +34,9 @@ const config: ExpoConfig = {
     ['expo-calendar', { calendarPermission: en.permissions.calendar, remindersPermission: false }],
     ['expo-notifications', { icon: './assets/notification.png', color: ACCENT_COLOR }],
     ['expo-sqlite', { useSQLCipher: true }],
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: en.permissions.faceId }],
+    ['expo-local-authentication', { faceIDPermission: en.permissions.faceId }],
+    'react-native-quick-crypto',
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain'] } }],
     ['expo-quick-actions', { androidIcons: { compose: SHORTCUT_ICON, task: SHORTCUT_ICON } }],
     [

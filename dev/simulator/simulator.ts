@@ -1,3 +1,4 @@
+import { SimulatedBiometrics } from './biometrics';
 import { SimulatedCalendarApp } from './calendarApp';
 import { createCalendarModule } from './calendarModule';
 import { SimulatedDisk } from './disk';
@@ -16,6 +17,7 @@ import type { Device } from '../../src/ports/device';
 /** The controls of the simulated phone, for the device panel and for tests. */
 export interface Simulator {
   disk: SimulatedDisk;
+  biometrics: SimulatedBiometrics;
   permissions: SimulatedPermissions;
   calendar: SimulatedCalendarApp;
   notifications: SimulatedNotifications;
@@ -24,7 +26,7 @@ export interface Simulator {
   system: SimulatedSystem;
 }
 
-type HeadlessDevice = Omit<Device, 'views'>;
+type HeadlessDevice = Omit<Device, 'views' | 'documents'>;
 
 interface SimulatorOptions {
   driver: DatabaseDriver;
@@ -33,6 +35,7 @@ interface SimulatorOptions {
 }
 
 export const webCrypto: CryptoPort = {
+  subtle: crypto.subtle,
   generateBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
   createId: () => crypto.randomUUID(),
 };
@@ -52,6 +55,7 @@ export function createSimulatedDevice({
     calendar: new SimulatedCalendarApp(storage),
     notifications: new SimulatedNotifications(storage, permissions),
     disk: new SimulatedDisk(),
+    biometrics: new SimulatedBiometrics(storage),
     links: new SimulatedLinks(),
     secrets: new SimulatedSecrets(storage),
     system: new SimulatedSystem(),
@@ -65,6 +69,7 @@ export function createSimulatedDevice({
     ),
     secrets: simulator.secrets,
     crypto: webCrypto,
+    biometrics: simulator.biometrics,
     calendar: createCalendarAdapter(
       createCalendarModule(simulator.calendar, permissions, platform),
       platform,

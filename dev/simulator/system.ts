@@ -7,6 +7,7 @@ export class SimulatedSystem {
     activity: 'active' as AppActivity,
     clipboardText: '',
     sharedText: '',
+    isScreenPrivate: false,
   }));
 
   readonly port: SystemPort = {
@@ -22,6 +23,7 @@ export class SimulatedSystem {
     onBackPress: () => () => {},
     copyText: async (clipboardText) => this.store.setState({ clipboardText }),
     shareText: async (sharedText) => this.store.setState({ sharedText }),
+    setScreenPrivacy: async (isScreenPrivate) => this.store.setState({ isScreenPrivate }),
     playHaptic: () => {},
     hideSplash: () => {},
     dragActivationDistance: 1,

@@ -4,6 +4,7 @@ import { type Columns, encodeAttributes, encodeDraft, encodeNote } from './noteC
 import { upsertRows } from './upsert';
 import {
   DEFAULT_ATTRIBUTES,
+  type EncryptedContent,
   getItems,
   type Note,
   type NoteAttributes,
@@ -125,6 +126,20 @@ export async function writeDraft(
   await writeItemChanges(transaction, stored.id, getItems(stored.content), getItems(next.content));
   transaction.change.hasLockedNote ||= next.locked;
   return row.textRevision;
+}
+
+/** Stores the same text under another key. It syncs, but adds only 1 ms, so it never beats an edit. */
+export async function writeCiphertext(
+  transaction: Transaction,
+  note: Note,
+  content: EncryptedContent,
+): Promise<void> {
+  await recordLocalChange(
+    { ...transaction, now: 0 },
+    [note.id],
+    encodeDraft({ title: note.title, content, locked: true }),
+  );
+  await writeItemChanges(transaction, note.id, getItems(note.content), []);
 }
 
 /** Empties notes into tombstones, which stay so that sync can tell other devices. */

@@ -1,7 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
 
 import { buildFilterConditions, type Condition, joinConditions } from './conditions';
-import type { Reader } from './database';
+import { IN_JSON_ARRAY, type Reader } from './database';
 import { selectNoteIds } from './noteReads';
 import { parseDayKey } from '../model/days';
 import type { SearchFilter } from '../model/filters';
@@ -23,10 +23,11 @@ function buildTextCondition([firstTerm = '', ...otherTerms]: readonly string[]):
   ];
 }
 
-/** Returns the ids of all matches, in display order. */
+/** Returns the ids of all matches, in display order. `lockedMatchIds` were matched in memory. */
 export function readMatchingIds(
   reader: Reader,
   { terms, filter }: SearchCriteria,
+  lockedMatchIds: readonly string[],
   now: number,
 ): Promise<string[]> {
   const conditions: Condition[] = [['deleted_at IS NULL'], ...buildFilterConditions(filter)];
@@ -43,7 +44,13 @@ export function readMatchingIds(
       endOfDay(parseDayKey(to)).getTime(),
     ]);
   }
-  if (terms.length > 0) conditions.push(buildTextCondition(terms));
+  if (terms.length > 0) {
+    const isLockedMatch: Condition = [
+      `locked AND id ${IN_JSON_ARRAY}`,
+      JSON.stringify(lockedMatchIds),
+    ];
+    conditions.push(joinConditions([buildTextCondition(terms), isLockedMatch], 'OR'));
+  }
 
   const [where, ...params] = joinConditions(conditions);
   return selectNoteIds(

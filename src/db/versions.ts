@@ -1,5 +1,5 @@
 import type { Reader, Transaction } from './database';
-import type { Draft } from '../model/note';
+import { type Draft, getPublicContent, type Note, type StoredDraft } from '../model/note';
 
 export interface EarlierVersion {
   id: number;
@@ -10,16 +10,16 @@ export interface EarlierVersion {
 /** Triggers keep the newest ten per note, and delete them all when it is locked or purged. */
 export async function insertVersion(
   transaction: Transaction,
-  noteId: string,
-  draft: Draft,
-  editedAt: number,
+  note: StoredDraft & Pick<Note, 'id' | 'editedAt'>,
 ): Promise<void> {
+  const content = getPublicContent(note);
+  if (!content) return;
   await transaction.query(
     `INSERT INTO versions (note_id, edited_at, draft)
      SELECT id, ?, ? FROM notes WHERE id = ? AND NOT locked AND NOT purged`,
-    editedAt,
-    JSON.stringify(draft),
-    noteId,
+    note.editedAt,
+    JSON.stringify({ title: note.title, content }),
+    note.id,
   );
 }
 

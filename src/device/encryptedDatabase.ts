@@ -9,6 +9,7 @@ export interface DatabaseDriver {
   hasFile(): boolean;
   openFile(): Promise<SqlConnection>;
   renameFile(suffix: string): Promise<void>;
+  deleteFile(): Promise<void>;
 }
 
 async function applyKey(
@@ -57,6 +58,11 @@ export function createEncryptedDatabase(
         await connection.closeAsync();
         throw error instanceof AppError ? error : new AppError('databaseUnreadable', {}, error);
       }
+    },
+
+    async eraseDatabase() {
+      await driver.deleteFile();
+      await secrets.removeSecret(DATABASE_KEY_NAME);
     },
 
     async setAside() {

@@ -1,6 +1,8 @@
 import * as ExpoCalendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
+import { biometrics } from './biometrics';
+import { documents } from './documents';
 import { createEncryptedDatabase } from './encryptedDatabase';
 import { links } from './links';
 import { nativeCrypto } from './nativeCrypto';
@@ -17,6 +19,8 @@ export function createPhoneDevice(): Device {
     databaseFile: createEncryptedDatabase(sqliteDriver, secrets, nativeCrypto),
     secrets,
     crypto: nativeCrypto,
+    biometrics,
+    documents,
     calendar: createCalendarAdapter(ExpoCalendar, Platform.OS === 'ios' ? 'ios' : 'android'),
     notifications,
     views: { TimePicker },

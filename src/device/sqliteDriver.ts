@@ -16,6 +16,13 @@ export const sqliteDriver: DatabaseDriver = {
 
   openFile: () => openDatabaseAsync(DATABASE_NAME),
 
+  async deleteFile() {
+    for (const ending of FILE_ENDINGS) {
+      const file = getFile(DATABASE_NAME + ending);
+      if (file.exists) file.delete();
+    }
+  },
+
   async renameFile(suffix) {
     for (const ending of FILE_ENDINGS) {
       const file = getFile(DATABASE_NAME + ending);

@@ -4,11 +4,13 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { AppState, BackHandler, Share } from 'react-native';
 
 import { getRegionalSettings } from './regionalSettings';
+import { setScreenPrivacy } from './screenPrivacy';
 import type { SystemPort } from '../ports/system';
 
 export const system: SystemPort = {
   getRegionalSettings,
   hideSplash,
+  setScreenPrivacy,
   dragActivationDistance: 12,
 
   onActivityChange(listener) {

@@ -4,6 +4,15 @@ export const SORT_ORDERS = ['edited', 'created', 'title', 'color'] as const;
 
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
+export const LOCK_TIMEOUTS_SEC = [0, 60, 300];
+
+export interface PinRecord {
+  salt: string;
+  hash: string;
+  /** The keys of other PINs, encrypted under this PIN's key. */
+  encryptedKeys: string;
+}
+
 export interface Settings {
   theme: (typeof THEME_MODES)[number];
   viewMode: (typeof VIEW_MODES)[number];
@@ -11,6 +20,13 @@ export interface Settings {
   /** Maps a color id to the meaning that the user gave it. */
   colorNames: Record<string, string>;
   lastCalendarId: string | null;
+  pin: PinRecord | null;
+  /** The app lock. Locked notes need the PIN even when this is off. */
+  lockEnabled: boolean;
+  lockTimeoutSec: number;
+  biometricsEnabled: boolean;
+  failedPinCount: number;
+  lastBackupAt: number | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -19,4 +35,10 @@ export const DEFAULT_SETTINGS: Settings = {
   sort: 'edited',
   colorNames: {},
   lastCalendarId: null,
+  pin: null,
+  lockEnabled: false,
+  lockTimeoutSec: 0,
+  biometricsEnabled: false,
+  failedPinCount: 0,
+  lastBackupAt: null,
 };

@@ -1,5 +1,7 @@
+import type { BiometricVault } from './biometrics';
 import type { CalendarPort } from './calendar';
 import type { CryptoPort } from './crypto';
+import type { DocumentPort } from './documents';
 import type { LinkPort } from './links';
 import type { NotificationPort } from './notifications';
 import type { DatabaseFile, SecretStore } from './storage';
@@ -13,6 +15,8 @@ export interface Device {
   crypto: CryptoPort;
   system: SystemPort;
   links: LinkPort;
+  biometrics: BiometricVault;
+  documents: DocumentPort;
   calendar: CalendarPort;
   notifications: NotificationPort;
   views: NativeViews;

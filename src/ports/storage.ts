@@ -12,6 +12,7 @@ export interface DatabaseFile {
   connect(): Promise<SqlConnection>;
   /** Keeps the file and its key under another name, so that the next `connect` starts empty. */
   setAside(): Promise<void>;
+  eraseDatabase(): Promise<void>;
 }
 
 /** The Android Keystore or the iOS keychain. */

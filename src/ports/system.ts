@@ -19,6 +19,8 @@ export interface SystemPort {
   onBackPress(listener: () => void): Unsubscribe;
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
+  setScreenPrivacy(isPrivate: boolean): Promise<void>;
   playHaptic(): void;
   hideSplash(): void;
   /** Pointer travel, in dp, before a checklist drag takes over from scrolling. */

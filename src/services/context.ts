@@ -3,13 +3,18 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Database } from '../db/database';
 import type { Settings } from '../model/settings';
 import type { Device } from '../ports/device';
+import type { Keyring } from './lock/keyring';
+import type { Cipher } from '../crypto/cipher';
 
 /** What every service is built on. */
 export interface ServiceContext {
   device: Device;
   database: Database;
-  /** Mirrors the settings table. Change it by writing to the database. */
+  cipher: Cipher;
+  keyring: Keyring;
+  /** Mirrors the settings table. */
   settings: StoreApi<Settings>;
+  changeSettings: (patch: Partial<Settings>) => Promise<void>;
   /** Tells the user about a failure in background work, which has no caller to throw to. */
   reportError: (error: unknown) => void;
   /** Calls the listener each time the app returns to the foreground. */

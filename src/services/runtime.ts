@@ -36,6 +36,20 @@ export class Runtime {
     this.startServices();
   }
 
+  /** Deletes all notes and keys on this phone, and starts with an empty database. */
+  async eraseEverything(): Promise<void> {
+    const services = await this.getServices();
+    this.store.setState({ status: 'starting' }, true);
+    try {
+      await services.stopServices();
+      await this.device.biometrics.removeKey();
+      await this.device.databaseFile.eraseDatabase();
+    } finally {
+      this.servicesPromise = null;
+      this.startServices();
+    }
+  }
+
   private async openServices(): Promise<Services> {
     this.store.setState({ status: 'starting' }, true);
     try {

@@ -6,6 +6,7 @@ import { indexById } from '../model/collections';
 import { getContentText, getPublicContent } from '../model/note';
 import { buildHighlights, type Highlights } from '../model/search';
 import type { NoteSummary } from '../model/summary';
+import { LockedTextIndex } from './lock/lockedTextIndex';
 
 export interface SearchResult {
   note: NoteSummary;
@@ -19,13 +20,20 @@ export interface SearchPage {
 }
 
 export class SearchService {
-  constructor(private readonly context: ServiceContext) {}
+  private readonly lockedTexts: LockedTextIndex;
+
+  constructor(private readonly context: ServiceContext) {
+    this.lockedTexts = new LockedTextIndex(context);
+  }
 
   /** If `signal` aborts while the search waits in the queue, the scan is skipped. */
   async searchNotes(criteria: SearchCriteria, signal?: AbortSignal): Promise<SearchPage> {
     const { database } = this.context;
+    const lockedMatchIds = (await this.lockedTexts.getTexts())
+      .filter(({ searchText }) => criteria.terms.every((term) => searchText.includes(term)))
+      .map(({ id }) => id);
     const noteIds = await database.read(async (reader) =>
-      signal?.aborted ? [] : readMatchingIds(reader, criteria, database.getTime()),
+      signal?.aborted ? [] : readMatchingIds(reader, criteria, lockedMatchIds, database.getTime()),
     );
     return this.loadPage(noteIds, criteria.terms);
   }
@@ -37,7 +45,9 @@ export class SearchService {
       notes: terms.length > 0 ? await readNotes(reader, pageIds) : [],
     }));
 
-    const textsById = new Map<string, string>();
+    const textsById = new Map(
+      (await this.lockedTexts.getTexts()).map(({ id, text }) => [id, text]),
+    );
     for (const note of notes) {
       const content = getPublicContent(note);
       if (content) textsById.set(note.id, getContentText(content));

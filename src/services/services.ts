@@ -1,19 +1,23 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { BackupService } from './backup/backupService';
+import { CalendarService } from './calendar/calendarService';
 import type { ServiceContext } from './context';
 import { EditorManager } from './editor/editorManager';
 import { IntentRouter } from './intentRouter';
 import { LabelService } from './labelService';
+import { AutoLock } from './lock/autoLock';
+import { Keyring } from './lock/keyring';
 import { NoteService } from './noteService';
+import { ReminderService } from './reminderService';
 import { SearchService } from './searchService';
+import { Cipher } from '../crypto/cipher';
 import type { Database } from '../db/database';
 import { readSettings, writeSettings } from '../db/settings';
-import type { Settings } from '../model/settings';
+import { LockService } from './lock/lockService';
+import { SystemUiTracker } from './systemUi';
 import type { Device } from '../ports/device';
 import type { RegionalSettings } from '../ports/system';
-import { CalendarService } from './calendar/calendarService';
-import { ReminderService } from './reminderService';
-import { SystemUiTracker } from './systemUi';
 
 export interface Services extends ServiceContext {
   notes: NoteService;
@@ -24,7 +28,9 @@ export interface Services extends ServiceContext {
   calendar: CalendarService;
   reminders: ReminderService;
   regional: StoreApi<RegionalSettings>;
-  changeSettings(patch: Partial<Settings>): Promise<void>;
+  lock: LockService;
+  autoLock: AutoLock;
+  backup: BackupService;
   /** Starts the launch work that the first screen does not wait for. */
   startBackgroundWork(): void;
   stopServices(): Promise<void>;
@@ -41,6 +47,7 @@ export async function createServices(
     if (Object.keys(change.settings).length > 0) settings.setState(change.settings);
   });
 
+  const cipher = new Cipher(device.crypto);
   const systemUi = new SystemUiTracker(database.getTime);
   const cleanups: (() => void | Promise<void>)[] = [];
   const context: ServiceContext = {
@@ -48,6 +55,9 @@ export async function createServices(
     database,
     settings,
     reportError,
+    cipher,
+    keyring: new Keyring(cipher),
+    changeSettings: (patch) => database.write((transaction) => writeSettings(transaction, patch)),
     runSystemUi: systemUi.runSystemUi,
     onForeground: (listener) =>
       cleanups.push(
@@ -75,7 +85,9 @@ export async function createServices(
     regional,
     calendar,
     reminders,
-    changeSettings: (patch) => database.write((transaction) => writeSettings(transaction, patch)),
+    lock: new LockService(context),
+    autoLock: new AutoLock(context, systemUi, editors),
+    backup: new BackupService(context),
 
     startBackgroundWork() {
       notes.purgeExpiredTrash().catch(reportError);

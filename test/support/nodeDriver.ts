@@ -1,4 +1,4 @@
-import { existsSync, renameSync } from 'node:fs';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 
@@ -9,6 +9,8 @@ export function createNodeDriver(filePath: string): DatabaseDriver {
   return {
     hasFile: () => existsSync(filePath),
     renameFile: async (suffix) => renameSync(filePath, `${filePath}.${suffix}`),
+
+    deleteFile: async () => rmSync(filePath),
 
     async openFile() {
       const sqlite = new Sqlite(filePath);

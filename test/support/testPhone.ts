@@ -9,8 +9,10 @@ import { openDatabase } from '../../src/db/database';
 import { readListPage } from '../../src/db/noteLists';
 import { readNote, selectNotes } from '../../src/db/noteReads';
 import { insertNote } from '../../src/db/noteWrites';
+import { readPortableNotes } from '../../src/db/portableNotes';
 import { buildContent } from '../../src/model/draft';
 import { EMPTY_SEARCH_FILTER } from '../../src/model/filters';
+import { getContentText } from '../../src/model/note';
 import { parseSearchTerms } from '../../src/model/search';
 import type { Device } from '../../src/ports/device';
 import { createServices, type Services } from '../../src/services/services';
@@ -93,6 +95,23 @@ export class TestPhone {
 
   readNote(noteId) {
     return this.services.database.read((reader) => readNote(reader, noteId));
+  }
+
+  lockNote(noteId) {
+    return this.visitNote(noteId, (session) => session.setLocked(true));
+  }
+
+  /** Returns the body or the item lines, decrypted if the note is locked. */
+  async readText(noteId) {
+    return getContentText(
+      (await this.services.keyring.decryptDraft(await this.readNote(noteId))).content,
+    );
+  }
+
+  async readPortableNotes() {
+    const noteIds = (await this.readAllNotes()).map((note) => note.id);
+    const notes = await this.services.database.read((reader) => readPortableNotes(reader, noteIds));
+    return notes.sort((first, second) => first.id.localeCompare(second.id));
   }
 
   readAllNotes() {

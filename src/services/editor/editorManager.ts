@@ -8,13 +8,13 @@ import { AppError } from '../../model/errors';
 import { createHistory } from '../../model/history';
 import {
   DEFAULT_ATTRIBUTES,
+  type Draft,
   isDraftEmpty,
   type Note,
   type NoteTemplate,
   pickAttributes,
 } from '../../model/note';
 import type { ServiceContext } from '../context';
-import { decodeDraft } from '../drafts';
 
 /** Owns the editor sessions. One outlives its screen until its last change is stored. */
 export class EditorManager {
@@ -34,16 +34,31 @@ export class EditorManager {
       }),
     );
     context.addCleanup(() => this.sessions.forEach(({ autosaver }) => autosaver.clearTimers()));
+    context.keyring.store.subscribe(({ isUnlocked }) => {
+      if (!isUnlocked)
+        this.sessions
+          .filter(({ state }) => state.locked)
+          .forEach((session) => session.revokeAccess());
+    });
   }
 
   /** Opens a stored note, or starts one from `template` if `noteId` is not stored. */
   async openSession(noteId: string, template?: NoteTemplate): Promise<EditorSession> {
-    const note = await this.context.database.read((reader) => readNote(reader, noteId));
+    const { database, keyring } = this.context;
+    const revokedSessions = this.sessions.filter(({ state }) => state.isRevoked);
+    await Promise.allSettled(revokedSessions.map(({ autosaver }) => autosaver.flushChanges()));
+
+    const note = await database.read((reader) => readNote(reader, noteId));
     if (note?.deletedAt) throw new AppError(note.purged ? 'noteMissing' : 'noteTrashed');
 
+    const draft = note && (await keyring.decryptDraft(note));
+    if (note?.locked && !keyring.isUnlocked) throw new AppError('unlockRequired');
+
     const session =
-      this.sessions.find(({ state }) => state.noteId === noteId) ??
-      this.watchSession(note ? this.loadSession(note) : this.startSession(noteId, template));
+      this.sessions.find(({ state }) => state.noteId === noteId && !state.isRevoked) ??
+      this.watchSession(
+        note && draft ? this.loadSession(note, draft) : this.startSession(noteId, template),
+      );
     this.referenceCounts.set(session, (this.referenceCounts.get(session) ?? 0) + 1);
     return session;
   }
@@ -62,9 +77,9 @@ export class EditorManager {
     return [...this.referenceCounts.keys()];
   }
 
-  private loadSession(note: Note): EditorSession {
+  private loadSession(note: Note, draft: Draft): EditorSession {
     const { id: noteId, labelIds, locked, editedAt } = note;
-    const history = createHistory(decodeDraft(note));
+    const history = createHistory(draft);
     return new EditorSession(
       this.context,
       { noteId, history, attributes: pickAttributes(note), labelIds, locked, editedAt },

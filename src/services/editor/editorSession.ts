@@ -15,9 +15,14 @@ import {
   type HistoryAction,
   reduceHistory,
 } from '../../model/history';
-import { type Draft, isDraftEmpty, type NoteAttributes, pickAttributes } from '../../model/note';
+import {
+  type Draft,
+  getPublicContent,
+  isDraftEmpty,
+  type NoteAttributes,
+  pickAttributes,
+} from '../../model/note';
 import type { ServiceContext } from '../context';
-import { decodeDraft } from '../drafts';
 
 export interface EditorState {
   noteId: string;
@@ -28,6 +33,8 @@ export interface EditorState {
   /** Null until the note is first stored. */
   editedAt: number | null;
   saveStatus: SaveStatus;
+  /** True once the note's text may no longer be shown. The session still finishes saving. */
+  isRevoked?: boolean;
 }
 
 function applyAssignments(labelIds: readonly string[], assignments: LabelAssignments): string[] {
@@ -103,6 +110,15 @@ export class EditorSession {
     this.autosaver.recordChange('immediate');
   }
 
+  setLocked(locked: boolean): void {
+    this.store.setState({ locked });
+    this.autosaver.recordChange('immediate');
+  }
+
+  revokeAccess(): void {
+    this.store.setState({ isRevoked: true, history: createHistory(this.draft) });
+  }
+
   /** Saves now, for an action that needs the note in the database. An empty new note is refused. */
   async ensureStored(): Promise<void> {
     await this.autosaver.flushChanges();
@@ -128,13 +144,14 @@ export class EditorSession {
     const { noteId, attributes, labelIds, locked } = this.state;
     if (!baseline && isDraftEmpty(draft)) return;
 
-    const storedDraft = { ...draft, locked };
+    const storedDraft = await this.context.keyring.encryptDraft(draft, locked);
     const hasTextChanged = draft !== this.savedDraft;
     const edits = {
-      draft: hasTextChanged ? storedDraft : null,
+      draft: hasTextChanged || locked !== baseline?.locked ? storedDraft : null,
+      hasTextChanged,
       attributes: pendingAttributes,
       labels: pendingLabels,
-      isFirstTextChange: !this.hasSavedText,
+      isFirstTextChange: hasTextChanged && !this.hasSavedText,
     };
     const saved = await this.context.database.write<Baseline>(
       (transaction) =>
@@ -151,6 +168,12 @@ export class EditorSession {
     if (this.pendingAttributes === pendingAttributes) this.pendingAttributes = {};
     if (this.pendingLabels === pendingLabels) this.pendingLabels = {};
     this.store.setState({ noteId: saved.id, editedAt: saved.editedAt });
+
+    const wasLockedElsewhere = saved.locked && !locked;
+    if (wasLockedElsewhere) {
+      this.store.setState({ locked: true });
+      this.revokeAccess();
+    }
   }
 
   private async reloadNote(): Promise<void> {
@@ -163,7 +186,11 @@ export class EditorSession {
     });
     if (note.purged || note.textRevision === this.baseline?.textRevision) return;
 
-    const draft = decodeDraft(note);
+    // Opening the note again is what checks for its key.
+    const content = getPublicContent(note);
+    if (!content) return this.revokeAccess();
+
+    const draft = { title: note.title, content };
     // With unsaved typing the baseline stays stale, so that the next save keeps both texts.
     if (this.draft !== this.savedDraft) return;
 

@@ -5,19 +5,15 @@ import { insertNote, putNotes, writeAttributes, writeDraft } from '../../db/note
 import { insertVersion } from '../../db/versions';
 import { i18n } from '../../i18n';
 import { buildConflictedCopy, hasSameText } from '../../model/conflicts';
-import {
-  getPublicContent,
-  type Note,
-  type NoteAttributes,
-  type StoredDraft,
-} from '../../model/note';
+import type { Note, NoteAttributes, StoredDraft } from '../../model/note';
 
 /** The stored text that an editor's changes are based on. */
 export type Baseline = StoredDraft & Pick<Note, 'id' | 'textRevision' | 'editedAt'>;
 
 export interface Edits {
-  /** Null when the title and content are unchanged. */
+  /** Null when the title, content and lock are all unchanged. */
   draft: StoredDraft | null;
+  hasTextChanged: boolean;
   attributes: Partial<NoteAttributes>;
   labels: LabelAssignments;
   /** True for the first text change of a visit, which keeps the baseline as an earlier version. */
@@ -28,6 +24,7 @@ async function saveDraft(
   transaction: Transaction,
   baseline: Baseline,
   draft: StoredDraft,
+  editedAt: number,
   createId: () => string,
 ): Promise<Baseline> {
   const [concurrent] = await selectNotes(
@@ -46,7 +43,6 @@ async function saveDraft(
     await putNotes(transaction, [{ ...copy, id: createId(), locked: next.locked }]);
   }
 
-  const editedAt = transaction.now;
   const textRevision = await writeDraft(transaction, concurrent ?? baseline, next, editedAt);
   return { ...next, id: baseline.id, textRevision, editedAt };
 }
@@ -58,18 +54,12 @@ export async function saveEdits(
   edits: Edits,
   createId: () => string,
 ): Promise<Baseline> {
-  const previousContent = getPublicContent(baseline);
-  if (edits.draft && edits.isFirstTextChange && previousContent) {
-    await insertVersion(
-      transaction,
-      baseline.id,
-      { title: baseline.title, content: previousContent },
-      baseline.editedAt,
-    );
-  }
+  if (edits.isFirstTextChange) await insertVersion(transaction, baseline);
+
+  const editedAt = edits.hasTextChanged ? transaction.now : baseline.editedAt;
 
   const saved = edits.draft
-    ? await saveDraft(transaction, baseline, edits.draft, createId)
+    ? await saveDraft(transaction, baseline, edits.draft, editedAt, createId)
     : baseline;
 
   if (Object.keys(edits.attributes).length > 0)
