@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { AppFrame } from './components/AppFrame';
+import { LockGate } from './components/lock/LockGate';
 import { OverlayHost } from './components/OverlayHost';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Device } from './ports/device';
@@ -40,7 +41,9 @@ function ReadyApp({ services, children }: { services: Services; children: ReactN
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <AppFrame theme={theme}>{children}</AppFrame>
+        <AppFrame theme={theme}>
+          <LockGate>{children}</LockGate>
+        </AppFrame>
       </QueryClientProvider>
     </ServicesContext>
   );

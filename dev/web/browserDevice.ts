@@ -1,3 +1,4 @@
+import { browserDocuments } from './browserDocuments';
 import { browserDriver } from './browserDriver';
 import { createBrowserSystem } from './browserSystem';
 import { BrowserTimePicker } from './BrowserTimePicker';
@@ -26,6 +27,7 @@ export function createBrowserDevice(platform: PhonePlatform): {
     simulator,
     device: {
       ...device,
+      documents: browserDocuments,
       views: { TimePicker: BrowserTimePicker },
       system: createBrowserSystem(device.system),
     },

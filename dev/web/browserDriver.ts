@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseDriver } from '../../src/device/encryptedDatabase';
 import { AppError } from '../../src/model/errors';
@@ -39,6 +39,11 @@ export const browserDriver: DatabaseDriver = {
       localStorage.setItem(`simulator.exists.${getFileName()}`, 'true');
     }
     return connection;
+  },
+
+  async deleteFile() {
+    await deleteDatabaseAsync(getFileName());
+    localStorage.removeItem(`simulator.exists.${getFileName()}`);
   },
 
   // The web build cannot rename a file, so the next database takes a new name.

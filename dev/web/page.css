@@ -42,6 +42,9 @@ body {
 .phone [role='dialog'] > div > div {
   overflow: clip;
 }
+.phone [inert][style*='opacity: 0;'] {
+  visibility: hidden;
+}
 .phone [role='button'] {
   user-select: none;
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -7,6 +7,7 @@ import { usePalette } from '../hooks/usePalette';
 import { radius, space, typography } from '../theme/tokens';
 
 export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   errorMessage?: string;
 }

@@ -21,16 +21,20 @@ import Database from 'lucide-react-native/icons/database';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListX from 'lucide-react-native/icons/list-x';
 import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import Menu from 'lucide-react-native/icons/menu';
 import Minus from 'lucide-react-native/icons/minus';
 import Palette from 'lucide-react-native/icons/palette';
@@ -41,6 +45,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Rows3 from 'lucide-react-native/icons/rows-3';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -60,6 +65,7 @@ export const ICONS = {
   allDay: Sun,
   archive: Archive,
   back: ArrowLeft,
+  backup: HardDriveDownload,
   calendar: Calendar,
   calendarLinked: CalendarCheck,
   check: Check,
@@ -77,10 +83,13 @@ export const ICONS = {
   duration: Hourglass,
   edit: Pencil,
   expand: ChevronDown,
+  face: ScanFace,
+  fingerprint: FingerprintPattern,
   grid: LayoutGrid,
   grip: GripVertical,
   history: History,
   info: Info,
+  key: KeyRound,
   label: Tag,
   link: Link,
   list: Rows3,
@@ -109,6 +118,7 @@ export const ICONS = {
   uncheck: Square,
   undo: Undo2,
   unlink: Unlink,
+  unlocked: LockOpen,
   up: ArrowUp,
   warning: TriangleAlert,
 };

@@ -7,6 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { DrawerMenu } from './DrawerMenu';
 import { IntentNavigator } from './IntentNavigator';
 import { OverlayHost } from '../components/OverlayHost';
+import { useLockState } from '../hooks/useLockState';
 import { usePalette } from '../hooks/usePalette';
 import type { DrawerRoute, StackRoutes } from '../model/routes';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
@@ -48,6 +49,7 @@ function DrawerScreens(): ReactNode {
 
 export function AppNavigator(): ReactNode {
   const palette = usePalette();
+  const { isAppLocked } = useLockState();
   const [isReady, setReady] = useState(false);
   const theme = useMemo(() => {
     const base = palette.isDark ? DarkTheme : DefaultTheme;
@@ -72,7 +74,7 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="Labels" component={LabelsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Navigator>
-        {isReady && <IntentNavigator />}
+        {isReady && !isAppLocked && <IntentNavigator />}
       </OverlayHost>
     </NavigationContainer>
   );

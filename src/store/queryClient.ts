@@ -9,7 +9,9 @@ import type { Unsubscribe } from '../ports/system';
 /** The first element of a key names the changes that invalidate it. */
 export const cacheKeys = {
   list: (query: ListQuery) => ['notes', 'list', query] as const,
-  search: (criteria: SearchCriteria) => ['notes', 'search', criteria] as const,
+  note: (noteId: string) => ['notes', 'note', noteId] as const,
+  search: (criteria: SearchCriteria, isUnlocked: boolean) =>
+    ['notes', 'search', criteria, isUnlocked] as const,
   sharedAttributes: (noteIds: readonly string[]) => ['notes', 'sharedAttributes', noteIds] as const,
   colorsInUse: ['notes', 'colorsInUse'] as const,
   labelCounts: ['notes', 'labelCounts'] as const,
@@ -19,6 +21,7 @@ export const cacheKeys = {
   events: (range: TimeRange, hasAccess: boolean) =>
     ['calendarLinks', 'events', range, hasAccess] as const,
   calendars: (hasAccess: boolean) => ['device', 'calendars', hasAccess] as const,
+  biometrics: ['device', 'biometrics'] as const,
   permission: (requestId: string) => ['device', 'permission', requestId] as const,
   versions: (noteId: string) => ['notes', 'versions', noteId] as const,
 };

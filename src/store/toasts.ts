@@ -18,7 +18,7 @@ export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: n
 
 let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
-function takeToast(): Toast | null {
+export function takeCurrentToast(): Toast | null {
   const { toast } = toastStore.getState();
   clearTimeout(expiryTimer);
   toastStore.setState({ toast: null });
@@ -26,11 +26,11 @@ function takeToast(): Toast | null {
 }
 
 function expireToast(): void {
-  takeToast()?.onExpire?.().catch(reportError);
+  takeCurrentToast()?.onExpire?.().catch(reportError);
 }
 
 export function undoToast(): void {
-  takeToast()?.undo?.().catch(reportError);
+  takeCurrentToast()?.undo?.().catch(reportError);
 }
 
 /** Shows a toast in place of the current one. */

@@ -1,10 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect } from 'react';
 
+import { LockedNote } from './LockedNote';
 import { NoteEditor } from './NoteEditor';
 import { UnavailableNote } from './UnavailableNote';
 import { useEditorSession } from './useEditorSession';
 import { useServices } from '../../hooks/useServices';
+import { hasErrorCode } from '../../model/errors';
 import type { StackRoutes } from '../../model/routes';
 import { runAction } from '../../store/toasts';
 
@@ -16,6 +18,8 @@ export function EditorScreen({ route }: NativeStackScreenProps<StackRoutes, 'Edi
 
   useEffect(() => runAction(() => reminders.acknowledgeReminders([noteId])), [reminders, noteId]);
 
+  if (hasErrorCode(error, 'unlockRequired', 'otherPinRequired'))
+    return <LockedNote noteId={noteId} />;
   if (error) return <UnavailableNote error={error} />;
   return session && <NoteEditor session={session} />;
 }

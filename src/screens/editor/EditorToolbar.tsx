@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useEditor, useEditorState } from './editorContext';
+import { LockButton } from './LockButton';
 import { CalendarSheet } from './schedule/CalendarSheet';
 import { openColorSheet, openLabelSheet, openReminderSheet } from './sheets/openSheets';
 import { IconButton } from '../../components/IconButton';
@@ -60,6 +61,7 @@ export function EditorToolbar(): ReactNode {
         isActive={attributes.date !== null}
         onPress={() => openOverlay(<CalendarSheet session={session} />)}
       />
+      <LockButton />
     </ScrollView>
   );
 }

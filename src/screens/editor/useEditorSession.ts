@@ -9,20 +9,35 @@ interface SessionResult {
   error?: unknown;
 }
 
-/** Holds a session open while the screen is mounted. Releasing it saves. */
+/** Holds a session open while the screen is mounted, and opens it again around a lock. */
 export function useEditorSession(noteId: string, initialTemplate?: NoteTemplate): SessionResult {
-  const { editors } = useServices();
+  const { editors, keyring } = useServices();
   const [template] = useState(initialTemplate);
   const [result, setResult] = useState<SessionResult>({});
+  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    const opening = editors.openSession(noteId, template).then<SessionResult, SessionResult>(
-      (session) => ({ session }),
-      (error: unknown) => ({ error }),
+    function reopenSession(): void {
+      setResult({});
+      setAttemptCount(attemptCount + 1);
+    }
+
+    const cleanupPromise = editors.openSession(noteId, template).then(
+      (session) => {
+        setResult({ session });
+        const unsubscribe = session.store.subscribe((state) => state.isRevoked && reopenSession());
+        return () => {
+          unsubscribe();
+          editors.releaseSession(session);
+        };
+      },
+      (error: unknown) => {
+        setResult({ error });
+        return keyring.store.subscribe((state) => state.isUnlocked && reopenSession());
+      },
     );
-    void opening.then(setResult);
-    return () => void opening.then(({ session }) => session && editors.releaseSession(session));
-  }, [editors, noteId, template]);
+    return () => void cleanupPromise.then((cleanup) => cleanup());
+  }, [editors, keyring, noteId, template, attemptCount]);
 
   return result;
 }

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { SearchCriteria } from '../../db/search';
+import { useLockState } from '../../hooks/useLockState';
 import { useServices } from '../../hooks/useServices';
 import type { GridEntry } from '../../model/sections';
 import { cacheKeys } from '../../store/queryClient';
@@ -17,15 +18,18 @@ interface SearchResults {
 /** The criteria are the cache key, so a slow earlier search can never replace a newer one. */
 export function useSearchResults(criteria: SearchCriteria): SearchResults {
   const { search } = useServices();
+  const { isUnlocked } = useLockState();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: cacheKeys.search(criteria),
+    queryKey: cacheKeys.search(criteria, isUnlocked),
     queryFn: ({ pageParam, signal }) =>
       pageParam.length === 0
         ? search.searchNotes(criteria, signal)
         : search.loadPage(pageParam, criteria.terms),
     initialPageParam: [] as string[],
     getNextPageParam: ({ remainingIds }) => (remainingIds.length > 0 ? remainingIds : null),
-    placeholderData: keepPreviousData,
+    // Earlier results stay up during a new search, but not across a lock.
+    placeholderData: (previous, query) =>
+      query?.queryKey.at(-1) === isUnlocked ? previous : undefined,
     enabled: useIsFocused(),
     throwOnError: true,
   });

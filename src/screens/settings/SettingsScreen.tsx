@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { AppearanceCard } from './AppearanceCard';
+import { BackupCard } from './BackupCard';
+import { LockCard } from './LockCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { layout } from '../../theme/layout';
@@ -15,6 +17,8 @@ export function SettingsScreen(): ReactNode {
       <ScreenHeader leading="back" title={t('settings.title')} />
       <ScrollView contentContainerStyle={[layout.paddedColumn, layout.readableWidth]}>
         <AppearanceCard />
+        <LockCard />
+        <BackupCard />
       </ScrollView>
     </Screen>
   );

@@ -42,6 +42,19 @@ export class AppPage {
     await this.page.evaluate(() => simulator.system.leaveAndReturn());
   }
 
+  async chooseFile(buttonName, file) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButtons(buttonName),
+    ]);
+    await chooser.setFiles(file);
+  }
+
+  async catchDownload(action) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), action()]);
+    return download;
+  }
+
   async sendIntent(intent) {
     await this.page.evaluate((value) => simulator.links.sendIntent(value), intent);
   }
