@@ -34,7 +34,7 @@ body {
   overflow-anchor: none;
 }
 /* A covered screen keeps its layout. At size zero, a list would load and mount every note. */
-.phone [aria-hidden='true'][style*='display: none'] {
+.phone div[style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }

@@ -21,6 +21,18 @@ export async function readCalendarLink(
   return link ?? null;
 }
 
+/** Lists the events that have a note outside the trash. */
+export async function readLinkedOccurrences(
+  reader: Reader,
+): Promise<Pick<CalendarLink, 'eventId' | 'eventDate'>[]> {
+  const [row] = await reader.query<{ json: string }>(
+    `SELECT json_group_array(json_object('eventId', link -> 'eventId', 'eventDate', link -> 'eventDate')) AS json
+     FROM calendar_links CROSS JOIN notes ON notes.id = note_id
+     WHERE deleted_at IS NULL AND link ->> 'status' = 'linked'`,
+  );
+  return JSON.parse(row?.json ?? '[]');
+}
+
 export async function writeCalendarLink(
   transaction: Transaction,
   link: CalendarLink,

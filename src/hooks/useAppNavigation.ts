@@ -1,18 +1,25 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import {
+  type NavigationContainerRef,
+  NavigationContainerRefContext,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
 import type { NoteTemplate } from '../model/note';
 import type { StackRoutes } from '../model/routes';
 
 export interface AppNavigation {
-  navigation: NavigationProp<StackRoutes>;
+  navigation: NavigationContainerRef<StackRoutes>;
   showNote: (note: { id: string }) => void;
   startNote: (template: NoteTemplate) => void;
 }
 
 export function useAppNavigation(): AppNavigation {
-  const navigation = useNavigation<NavigationProp<StackRoutes>>();
+  // A screen's own navigation object changes identity, which would render every card again.
+  const navigation = useRequiredContext(
+    NavigationContainerRefContext,
+  ) as NavigationContainerRef<StackRoutes>;
   const { createId } = useServices().device.crypto;
 
   return useMemo(

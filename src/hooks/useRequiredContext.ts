@@ -1,8 +1,8 @@
 import { type Context, useContext } from 'react';
 
-export function useRequiredContext<Value>(context: Context<Value | null>): Value {
+export function useRequiredContext<Value>(context: Context<Value>): NonNullable<Value> {
   const value = useContext(context);
-  if (value === null)
-    throw new Error('Context value is null: the component is outside its provider.');
+  if (value === null || value === undefined)
+    throw new Error('Context value is missing: the component is outside its provider.');
   return value;
 }

@@ -21,6 +21,14 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+// The built-in formatter caches by every value passed, so each new count builds a new NumberFormat.
+const numberFormats = new Map<string | undefined, Intl.NumberFormat>();
+i18n.services.formatter?.add('number', (value: number, language) => {
+  const format = numberFormats.get(language) ?? new Intl.NumberFormat(language);
+  numberFormats.set(language, format);
+  return format.format(value);
+});
+
 /** Returns the sentence that tells the user about an error. */
 export function describeError(error: unknown): string {
   if (!(error instanceof AppError)) return i18n.t('errors.unexpected');

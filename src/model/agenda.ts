@@ -12,32 +12,37 @@ export interface TimeRange {
   to: number;
 }
 
-export type AgendaEntry = { time: number } & (
-  | { type: 'note'; note: NoteSummary; date: NoteDate }
-  | { type: 'reminder'; note: NoteSummary }
-  | { type: 'event'; event: DeviceEvent }
+export type NoteEntry = { time: number; note: NoteSummary } & (
+  { type: 'note'; date: NoteDate } | { type: 'reminder' }
 );
 
-/** Groups one month's entries by local day. Days and entries are in time order. */
-export function buildAgenda(
-  notes: readonly NoteSummary[],
-  events: readonly DeviceEvent[],
-  { from, to }: TimeRange,
-): Map<string, AgendaEntry[]> {
-  const entries: AgendaEntry[] = [];
+export type AgendaEntry = NoteEntry | { type: 'event'; time: number; event: DeviceEvent };
 
+/** Lists the dates and reminder occurrences in a range of at most a month. */
+export function listNoteEntries(
+  notes: readonly NoteSummary[],
+  { from, to }: TimeRange,
+): NoteEntry[] {
+  const entries: NoteEntry[] = [];
   for (const note of notes) {
     if (note.date)
       entries.push({ type: 'note', time: getStartTime(note.date), note, date: note.date });
-    for (const time of note.reminder ? listOccurrencesBetween(note.reminder, from, to) : []) {
+    for (const time of note.reminder ? listOccurrencesBetween(note.reminder, from, to) : [])
       entries.push({ type: 'reminder', time, note });
-    }
   }
-  for (const event of events)
-    entries.push({ type: 'event', time: getStartTime(event.date), event });
+  return entries.filter(({ time }) => time >= from && time <= to);
+}
 
-  const entriesInRange = entries
-    .filter(({ time }) => time >= from && time <= to)
-    .sort((first, second) => first.time - second.time);
-  return groupByKey(entriesInRange, (entry) => toDayKey(entry.time));
+export function listEventEntries(events: readonly DeviceEvent[]): AgendaEntry[] {
+  return events.map((event) => ({ type: 'event', time: getStartTime(event.date), event }));
+}
+
+/** Both the days and each day's entries are in time order. */
+export function groupEntriesByDay<Entry extends AgendaEntry>(
+  entries: readonly Entry[],
+): Map<string, Entry[]> {
+  return groupByKey(
+    [...entries].sort((first, second) => first.time - second.time),
+    (entry) => toDayKey(entry.time),
+  );
 }

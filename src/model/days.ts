@@ -1,6 +1,6 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
@@ -14,7 +14,7 @@ export interface DayRange {
 
 /** Returns the local calendar day as `yyyy-MM-dd`, which sorts as text. */
 export function toDayKey(instant: Date | number): string {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 /** Returns the local start of the day. */

@@ -15,7 +15,7 @@ export const cacheKeys = {
   sharedAttributes: (noteIds: readonly string[]) => ['notes', 'sharedAttributes', noteIds] as const,
   colorsInUse: ['notes', 'colorsInUse'] as const,
   labelCounts: ['notes', 'labelCounts'] as const,
-  agenda: (range: TimeRange) => ['notes', 'agenda', range] as const,
+  agenda: (day: string) => ['notes', 'agenda', day] as const,
   labels: ['labels'] as const,
   calendarLink: (noteId: string) => ['calendarLinks', noteId] as const,
   events: (range: TimeRange, hasAccess: boolean) =>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +15,11 @@ import { radius, space } from '../../theme/tokens';
 
 const NOTE_ICONS = { text: 'text', checklist: 'checklist', locked: 'lock' } as const;
 
-export function AgendaEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
+export const AgendaEntryRow = memo(function AgendaEntryRow({
+  entry,
+}: {
+  entry: AgendaEntry;
+}): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const dates = useDateFormatter();
@@ -55,7 +59,7 @@ export function AgendaEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
       onPress={() => showNote(note)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,27 +1,46 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { isThisMonth } from 'date-fns/isThisMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { AgendaDayHeading } from './AgendaDayHeading';
 import { AgendaEntryRow } from './AgendaEntryRow';
+import { AgendaMonth } from './AgendaMonth';
 import { CalendarAccessOffer } from './CalendarAccessOffer';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { MonthGrid } from '../../components/MonthGrid';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import type { Reader } from '../../db/database';
 import { readAgendaNotes } from '../../db/schedule';
 import { useEventsWithoutNotes } from '../../hooks/useCalendarData';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { type AgendaEntry, buildAgenda } from '../../model/agenda';
+import {
+  type AgendaEntry,
+  groupEntriesByDay,
+  listEventEntries,
+  listNoteEntries,
+  type NoteEntry,
+  type TimeRange,
+} from '../../model/agenda';
 import { parseDayKey, toDayKey } from '../../model/days';
 import { cacheKeys } from '../../store/queryClient';
 import { layout } from '../../theme/layout';
+
+function getMonthRange(day: string): TimeRange {
+  const date = parseDayKey(day);
+  return { from: startOfMonth(date).getTime(), to: endOfMonth(date).getTime() };
+}
+
+async function readMonthOf(
+  reader: Reader,
+  selectedDay: string,
+): Promise<{ selectedDay: string; noteEntries: NoteEntry[] }> {
+  const range = getMonthRange(selectedDay);
+  return { selectedDay, noteEntries: listNoteEntries(await readAgendaNotes(reader, range), range) };
+}
 
 /** A string is the heading of that day. The selected day is listed even if it is empty. */
 function listRowsFrom(
@@ -32,47 +51,18 @@ function listRowsFrom(
   return days.flatMap((day) => [day, ...(agenda.get(day) ?? [])]);
 }
 
-function listDotColors(entries: readonly AgendaEntry[]): number[] {
-  const notes = new Set(entries.flatMap((entry) => (entry.type === 'event' ? [] : entry.note)));
-  return [...notes].map((note) => note.colorId);
-}
-
 export function AgendaScreen(): ReactNode {
   const { t } = useTranslation();
-  const [selectedDay, setSelectedDay] = useState(() => toDayKey(Date.now()));
-  const month = startOfMonth(parseDayKey(selectedDay));
-  const range = { from: month.getTime(), to: endOfMonth(month).getTime() };
-
-  const notes = useDatabaseQuery(
-    cacheKeys.agenda(range),
-    (reader) => readAgendaNotes(reader, range),
+  const [requestedDay, setRequestedDay] = useState(() => toDayKey(Date.now()));
+  // The previous day stays selected until the new one's notes are read, so no empty month flashes.
+  const loaded = useDatabaseQuery(
+    cacheKeys.agenda(requestedDay),
+    (reader) => readMonthOf(reader, requestedDay),
     useIsFocused(),
   );
-  const { data: events, isError } = useEventsWithoutNotes(range);
-  const agenda = buildAgenda(notes ?? [], events ?? [], range);
-
-  const header = (
-    <>
-      <MonthGrid
-        month={month}
-        selection={{ from: selectedDay, to: selectedDay }}
-        dots={new Map([...agenda].map(([day, entries]) => [day, listDotColors(entries)]))}
-        onChangeMonth={(nextMonth) =>
-          setSelectedDay(toDayKey(isThisMonth(nextMonth) ? Date.now() : nextMonth))
-        }
-        onSelectDay={setSelectedDay}
-      />
-      <CalendarAccessOffer />
-      {isError && (
-        <Banner
-          isError
-          icon="warning"
-          message={t('errors.calendarFailed')}
-          style={layout.gutterMargin}
-        />
-      )}
-    </>
-  );
+  const { selectedDay = requestedDay, noteEntries = [] } = loaded ?? {};
+  const { data: events = [], isError } = useEventsWithoutNotes(getMonthRange(selectedDay));
+  const agenda = groupEntriesByDay([...noteEntries, ...listEventEntries(events)]);
 
   return (
     <Screen>
@@ -80,15 +70,30 @@ export function AgendaScreen(): ReactNode {
         <Button
           variant="plain"
           label={t('date.today')}
-          onPress={() => setSelectedDay(toDayKey(Date.now()))}
+          onPress={() => setRequestedDay(toDayKey(Date.now()))}
         />
       </ScreenHeader>
-      <View style={[layout.fill, layout.readableWidth]}>
-        <FlashList
+      {loaded && (
+        <FlatList
           data={listRowsFrom(selectedDay, agenda)}
-          ListHeaderComponent={header}
-          getItemType={(row) => typeof row}
-          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <>
+              <AgendaMonth
+                selectedDay={selectedDay}
+                entries={noteEntries}
+                onSelectDay={setRequestedDay}
+              />
+              <CalendarAccessOffer />
+              {isError && (
+                <Banner
+                  isError
+                  icon="warning"
+                  message={t('errors.calendarFailed')}
+                  style={layout.gutterMargin}
+                />
+              )}
+            </>
+          }
           renderItem={({ item: row }) =>
             typeof row === 'string' ? (
               <AgendaDayHeading day={row} isEmpty={!agenda.has(row)} />
@@ -96,8 +101,11 @@ export function AgendaScreen(): ReactNode {
               <AgendaEntryRow entry={row} />
             )
           }
+          initialNumToRender={8}
+          windowSize={2}
+          contentContainerStyle={layout.readableWidth}
         />
-      </View>
+      )}
     </Screen>
   );
 }

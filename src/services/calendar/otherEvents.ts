@@ -1,5 +1,4 @@
-import { readCalendarLinks } from '../../db/calendarLinks';
-import { readAgendaNotes } from '../../db/schedule';
+import { readLinkedOccurrences } from '../../db/calendarLinks';
 import type { TimeRange } from '../../model/agenda';
 import type { DeviceEvent } from '../../model/calendar';
 import { getStartTime } from '../../model/noteDate';
@@ -13,17 +12,9 @@ export async function listEventsWithoutNotes(
   if (!(await device.calendar.hasPermission())) return [];
 
   const events = await device.calendar.listEvents(range);
-  const links = await database.read(async (reader) => {
-    const notes = await readAgendaNotes(reader, range);
-    return readCalendarLinks(
-      reader,
-      notes.map((note) => note.id),
-    );
-  });
+  const links = await database.read(readLinkedOccurrences);
   const linkedOccurrences = new Set(
-    links
-      .filter((link) => link.status === 'linked')
-      .map((link) => `${link.eventId}@${getStartTime(link.eventDate)}`),
+    links.map((link) => `${link.eventId}@${getStartTime(link.eventDate)}`),
   );
 
   return events
