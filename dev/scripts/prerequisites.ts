@@ -23,3 +23,8 @@ export function requireChromium(): string {
     : findExecutable('chromium', 'chromium-browser', 'google-chrome');
   return path ?? exitWithMessage('Chromium was not found: put it on PATH or set CHROMIUM_PATH.');
 }
+
+export function findMissingEmulatorTool(): string | null {
+  if (!findExecutable('firebase')) return 'the Firebase CLI';
+  return findExecutable('java') ? null : 'Java';
+}

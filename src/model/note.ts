@@ -143,3 +143,7 @@ export interface NoteTemplate {
   labelIds?: readonly string[];
   attributes?: Partial<NoteAttributes>;
 }
+
+export function isAwaitingEncryption({ content, locked }: StoredDraft): boolean {
+  return locked && content.type !== 'encrypted';
+}

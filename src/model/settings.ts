@@ -27,6 +27,12 @@ export interface Settings {
   biometricsEnabled: boolean;
   failedPinCount: number;
   lastBackupAt: number | null;
+  cloudConnected: boolean;
+  /** The account and data key that the notes' sync versions refer to. */
+  syncTarget: { uid: string; keyId: string } | null;
+  /** The newest server time that has been pulled. */
+  syncCursor: number;
+  lastSyncAt: number | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -41,4 +47,8 @@ export const DEFAULT_SETTINGS: Settings = {
   biometricsEnabled: false,
   failedPinCount: 0,
   lastBackupAt: null,
+  cloudConnected: false,
+  syncTarget: null,
+  syncCursor: 0,
+  lastSyncAt: null,
 };

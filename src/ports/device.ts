@@ -1,5 +1,6 @@
 import type { BiometricVault } from './biometrics';
 import type { CalendarPort } from './calendar';
+import type { Cloud } from './cloud';
 import type { CryptoPort } from './crypto';
 import type { DocumentPort } from './documents';
 import type { LinkPort } from './links';
@@ -15,6 +16,8 @@ export interface Device {
   crypto: CryptoPort;
   system: SystemPort;
   links: LinkPort;
+  /** Null in a build that has no Firebase project. */
+  loadCloud: (() => Promise<Cloud>) | null;
   biometrics: BiometricVault;
   documents: DocumentPort;
   calendar: CalendarPort;

@@ -15,6 +15,8 @@ export interface RegionalSettings {
 export interface SystemPort {
   getRegionalSettings(): RegionalSettings;
   onActivityChange(listener: (activity: AppActivity) => void): Unsubscribe;
+  /** Calls the listener with the current state first. */
+  onConnectionChange(listener: (isOnline: boolean) => void): Unsubscribe;
   /** The most recently added listener takes Android's Back. */
   onBackPress(listener: () => void): Unsubscribe;
   copyText(text: string): Promise<void>;

@@ -1,3 +1,0 @@
-import { requireChromium } from './prerequisites';
-
-requireChromium();
