@@ -15,5 +15,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [{ ...nodeProject, displayName: 'unit', roots: ['<rootDir>/test/unit'] }],
+  projects: [
+    { ...nodeProject, displayName: 'unit', roots: ['<rootDir>/test/unit'] },
+    { ...nodeProject, displayName: 'cloud', roots: ['<rootDir>/test/cloud'] },
+  ],
 };

@@ -32,6 +32,7 @@ interface SimulatorOptions {
   driver: DatabaseDriver;
   storage: KeyValueStorage;
   platform?: PhonePlatform;
+  loadCloud?: Device['loadCloud'];
 }
 
 export const webCrypto: CryptoPort = {
@@ -45,6 +46,7 @@ export function createSimulatedDevice({
   driver,
   storage,
   platform = 'android',
+  loadCloud = null,
 }: SimulatorOptions): {
   device: HeadlessDevice;
   simulator: Simulator;
@@ -69,6 +71,7 @@ export function createSimulatedDevice({
     ),
     secrets: simulator.secrets,
     crypto: webCrypto,
+    loadCloud,
     biometrics: simulator.biometrics,
     calendar: createCalendarAdapter(
       createCalendarModule(simulator.calendar, permissions, platform),

@@ -7,6 +7,7 @@ export class SimulatedSystem {
     activity: 'active' as AppActivity,
     clipboardText: '',
     sharedText: '',
+    isOnline: true,
     isScreenPrivate: false,
   }));
 
@@ -20,6 +21,10 @@ export class SimulatedSystem {
       this.store.subscribe(({ activity }, previous) => {
         if (activity !== previous.activity) listener(activity);
       }),
+    onConnectionChange: (listener) => {
+      listener(this.store.getState().isOnline);
+      return this.store.subscribe(({ isOnline }) => listener(isOnline));
+    },
     onBackPress: () => () => {},
     copyText: async (clipboardText) => this.store.setState({ clipboardText }),
     shareText: async (sharedText) => this.store.setState({ sharedText }),

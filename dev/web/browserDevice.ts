@@ -14,6 +14,7 @@ export function createBrowserDevice(platform: PhonePlatform): {
   const { device, simulator } = createSimulatedDevice({
     driver: browserDriver,
     storage: localStorage,
+    loadCloud: async () => (await import('./browserCloud')).createBrowserCloud(),
     platform,
   });
 
@@ -21,6 +22,11 @@ export function createBrowserDevice(platform: PhonePlatform): {
     simulator.system.setActivity(document.hidden ? 'background' : 'active'),
   );
 
+  for (const eventName of ['online', 'offline']) {
+    addEventListener(eventName, () =>
+      simulator.system.store.setState({ isOnline: navigator.onLine }),
+    );
+  }
   setInterval(() => simulator.notifications.deliverDueNotifications(Date.now()), 1_000);
 
   return {

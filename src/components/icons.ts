@@ -15,6 +15,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Database from 'lucide-react-native/icons/database';
@@ -35,6 +37,8 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListX from 'lucide-react-native/icons/list-x';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Menu from 'lucide-react-native/icons/menu';
 import Minus from 'lucide-react-native/icons/minus';
 import Palette from 'lucide-react-native/icons/palette';
@@ -42,13 +46,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import SpellCheck from 'lucide-react-native/icons/spell-check';
 import Square from 'lucide-react-native/icons/square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -58,12 +66,14 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Unlink from 'lucide-react-native/icons/unlink';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
   agenda: CalendarDays,
   allDay: Sun,
   archive: Archive,
+  assistant: Sparkles,
   back: ArrowLeft,
   backup: HardDriveDownload,
   calendar: Calendar,
@@ -74,6 +84,8 @@ export const ICONS = {
   clock: Clock,
   clone: CopyPlus,
   close: X,
+  cloud: Cloud,
+  cloudOff: CloudOff,
   color: Palette,
   compose: SquarePen,
   copy: Copy,
@@ -85,6 +97,7 @@ export const ICONS = {
   expand: ChevronDown,
   face: ScanFace,
   fingerprint: FingerprintPattern,
+  grammar: SpellCheck,
   grid: LayoutGrid,
   grip: GripVertical,
   history: History,
@@ -111,7 +124,12 @@ export const ICONS = {
   search: Search,
   settings: Settings,
   share: Share2,
+  shorten: Scissors,
+  signIn: LogIn,
+  signOut: LogOut,
+  signUp: UserPlus,
   sort: ArrowUpDown,
+  sync: RefreshCw,
   text: FileText,
   trash: Trash2,
   unarchive: ArchiveRestore,

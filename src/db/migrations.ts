@@ -84,6 +84,8 @@ export const MIGRATIONS: readonly string[] = [
     time INTEGER NOT NULL
   );
 
+  CREATE TABLE sync_holds (note_id TEXT PRIMARY KEY NOT NULL, reason TEXT NOT NULL);
+
   CREATE TABLE versions (
     id INTEGER PRIMARY KEY,
     note_id TEXT NOT NULL REFERENCES notes ON DELETE CASCADE,

@@ -14,8 +14,9 @@ import { createCalendarAdapter } from './calendar/calendarAdapter';
 import { notifications } from './notifications';
 import { TimePicker } from './TimePicker';
 
-export function createPhoneDevice(): Device {
+export function createPhoneDevice(entryParts: Pick<Device, 'loadCloud'>): Device {
   return {
+    ...entryParts,
     databaseFile: createEncryptedDatabase(sqliteDriver, secrets, nativeCrypto),
     secrets,
     crypto: nativeCrypto,

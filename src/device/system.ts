@@ -3,6 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { AppState, BackHandler, Share } from 'react-native';
 
+import { onConnectionChange } from './network';
 import { getRegionalSettings } from './regionalSettings';
 import { setScreenPrivacy } from './screenPrivacy';
 import type { SystemPort } from '../ports/system';
@@ -11,6 +12,7 @@ export const system: SystemPort = {
   getRegionalSettings,
   hideSplash,
   setScreenPrivacy,
+  onConnectionChange,
   dragActivationDistance: 12,
 
   onActivityChange(listener) {

@@ -39,6 +39,7 @@ export class Runtime {
   /** Deletes all notes and keys on this phone, and starts with an empty database. */
   async eraseEverything(): Promise<void> {
     const services = await this.getServices();
+    if (services.connection.isAvailable) await services.accounts.signOut();
     this.store.setState({ status: 'starting' }, true);
     try {
       await services.stopServices();

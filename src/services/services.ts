@@ -18,6 +18,10 @@ import { LockService } from './lock/lockService';
 import { SystemUiTracker } from './systemUi';
 import type { Device } from '../ports/device';
 import type { RegionalSettings } from '../ports/system';
+import { AccountService } from './cloud/accountService';
+import { CloudConnection } from './cloud/cloudConnection';
+import { DATA_KEY_NAME, SyncService } from './cloud/syncService';
+import { SyncSetup } from './cloud/syncSetup';
 
 export interface Services extends ServiceContext {
   notes: NoteService;
@@ -31,6 +35,10 @@ export interface Services extends ServiceContext {
   lock: LockService;
   autoLock: AutoLock;
   backup: BackupService;
+  connection: CloudConnection;
+  accounts: AccountService;
+  sync: SyncService;
+  syncSetup: SyncSetup;
   /** Starts the launch work that the first screen does not wait for. */
   startBackgroundWork(): void;
   stopServices(): Promise<void>;
@@ -70,6 +78,9 @@ export async function createServices(
   const editors = new EditorManager(context);
   const calendar = new CalendarService(context);
   const reminders = new ReminderService(context);
+  const connection = new CloudConnection(context);
+  const sync = new SyncService(context, connection, editors, notes);
+  const syncSetup = new SyncSetup(context, connection, sync);
   const intents = new IntentRouter(context, notes);
 
   const regional = createStore(() => device.system.getRegionalSettings());
@@ -88,9 +99,18 @@ export async function createServices(
     lock: new LockService(context),
     autoLock: new AutoLock(context, systemUi, editors),
     backup: new BackupService(context),
+    connection,
+    accounts: new AccountService(connection, syncSetup),
+    sync,
+    syncSetup,
 
     startBackgroundWork() {
-      notes.purgeExpiredTrash().catch(reportError);
+      if (!sync.isConnected) {
+        notes.purgeExpiredTrash().catch(reportError);
+        // The iOS keychain outlives an uninstall, so an earlier install's key may still be there.
+        device.secrets.removeSecret(DATA_KEY_NAME).catch(reportError);
+      }
+      sync.startWatching();
       intents.publishShortcuts().catch(reportError);
       reminders.startWatching();
       calendar.startWatching();

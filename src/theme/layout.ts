@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { size, space } from './tokens';
+import { radius, size, space } from './tokens';
 
 /** Layout styles that most components need. */
 export const layout = StyleSheet.create({
@@ -20,7 +20,7 @@ export const layout = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 6,
   },
-  column: { gap: space.md },
+  callout: { gap: space.xxs, padding: space.md, borderRadius: radius.card },
   paddedColumn: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
   readableWidth: { width: '100%', maxWidth: size.maxContentWidth, alignSelf: 'center' },
   touchTarget: {

@@ -5,8 +5,9 @@ import { type PanelProps, TextCommand, Toggle } from './controls';
 import { PERMISSION_STATUSES } from '../../simulator/permissions';
 
 export function PhoneSection({ simulator }: PanelProps): ReactNode {
-  const { system, disk, links, permissions } = simulator;
-  const { activity, sharedText } = useStore(system.store);
+  const { biometrics, system, disk, links, permissions } = simulator;
+  const { isRecognized } = useStore(biometrics.store);
+  const { activity, isOnline, sharedText } = useStore(system.store);
   const { isFull } = useStore(disk.store);
   const { shortcuts, openedAddress } = useStore(links.store);
   const permissionStatuses = useStore(permissions.store);
@@ -24,6 +25,18 @@ export function PhoneSection({ simulator }: PanelProps): ReactNode {
         value={isFull}
         onChange={(value) => disk.store.setState({ isFull: value })}
       />
+
+      <Toggle
+        label="Airplane mode"
+        value={!isOnline}
+        onChange={(value) => system.store.setState({ isOnline: !value })}
+      />
+      <Toggle
+        label="Fingerprint is recognised"
+        value={isRecognized}
+        onChange={(value) => biometrics.store.setState({ isRecognized: value })}
+      />
+      <button onClick={() => biometrics.removeKey()}>Enrol a new fingerprint</button>
 
       <h2>Permissions</h2>
       {Object.entries(permissionStatuses).map(([name, status]) => (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AssistantSheet } from './assistant/AssistantSheet';
 import { useEditor, useEditorState } from './editorContext';
 import { LockButton } from './LockButton';
 import { CalendarSheet } from './schedule/CalendarSheet';
@@ -16,10 +17,10 @@ import { space } from '../../theme/tokens';
 export function EditorToolbar(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { connection, database } = useServices();
   const { session } = useEditor();
   const attributes = useEditorState((state) => state.attributes);
-  const hasReminder =
-    getNextOccurrence(attributes.reminder, useServices().database.getTime()) !== undefined;
+  const hasReminder = getNextOccurrence(attributes.reminder, database.getTime()) !== undefined;
   const hasLabels = useEditorState((state) => state.labelIds.length > 0);
 
   return (
@@ -62,6 +63,13 @@ export function EditorToolbar(): ReactNode {
         onPress={() => openOverlay(<CalendarSheet session={session} />)}
       />
       <LockButton />
+      {connection.isAvailable && (
+        <IconButton
+          icon="assistant"
+          label={t('tools.assistant')}
+          onPress={() => openOverlay(<AssistantSheet session={session} />)}
+        />
+      )}
     </ScrollView>
   );
 }

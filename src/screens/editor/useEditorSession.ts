@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import type { NoteTemplate } from '../../model/note';
 import type { EditorSession } from '../../services/editor/editorSession';
+import { closeAllOverlays } from '../../store/overlays';
 
 interface SessionResult {
   session?: EditorSession;
@@ -25,7 +26,12 @@ export function useEditorSession(noteId: string, initialTemplate?: NoteTemplate)
     const cleanupPromise = editors.openSession(noteId, template).then(
       (session) => {
         setResult({ session });
-        const unsubscribe = session.store.subscribe((state) => state.isRevoked && reopenSession());
+        const unsubscribe = session.store.subscribe(({ isRevoked }) => {
+          if (!isRevoked) return;
+          // An open sheet may show the note's text.
+          closeAllOverlays();
+          reopenSession();
+        });
         return () => {
           unsubscribe();
           editors.releaseSession(session);

@@ -7,6 +7,7 @@ import { FilterChips } from './FilterChips';
 import { HomeEmptyState } from './HomeEmptyState';
 import { HomeTopBar } from './HomeTopBar';
 import { MissedReminders } from './MissedReminders';
+import { SyncBadge } from './SyncBadge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NoteCollection } from '../../components/notes/NoteCollection';
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactNode {
         subheader={
           <>
             <FilterChips filter={filter} usedColorIds={usedColorIds} />
+            <SyncBadge />
             <SaveFailureBanner />
             <MissedReminders />
           </>

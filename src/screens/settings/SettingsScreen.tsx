@@ -2,15 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { AccountCard } from './AccountCard';
 import { AppearanceCard } from './AppearanceCard';
 import { BackupCard } from './BackupCard';
 import { LockCard } from './LockCard';
+import { SyncCard } from './SyncCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const { connection } = useServices();
 
   return (
     <Screen>
@@ -19,6 +23,12 @@ export function SettingsScreen(): ReactNode {
         <AppearanceCard />
         <LockCard />
         <BackupCard />
+        {connection.isAvailable && (
+          <>
+            <AccountCard />
+            <SyncCard />
+          </>
+        )}
       </ScrollView>
     </Screen>
   );

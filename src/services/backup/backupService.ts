@@ -20,6 +20,7 @@ import { i18n } from '../../i18n';
 import { splitIntoBatches } from '../../model/collections';
 import { buildConflictedCopy } from '../../model/conflicts';
 import { AppError } from '../../model/errors';
+import { isAwaitingEncryption } from '../../model/note';
 import type { PortableNote } from '../../model/portableNote';
 import type { Bytes } from '../../ports/crypto';
 import type { ServiceContext } from '../context';
@@ -56,8 +57,7 @@ export class BackupService {
     });
 
     // A locked note that still awaits encryption would be readable with the backup password alone.
-    if (contents.notes.some((note) => note.locked && note.content.type !== 'encrypted'))
-      throw new AppError('unlockRequired');
+    if (contents.notes.some(isAwaitingEncryption)) throw new AppError('unlockRequired');
     return encryptBackup(cipher, contents, password, database.getTime());
   }
 

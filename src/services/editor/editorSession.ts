@@ -184,7 +184,9 @@ export class EditorSession {
       attributes: { ...pickAttributes(note), ...this.pendingAttributes },
       labelIds: applyAssignments(note.labelIds, this.pendingLabels),
     });
-    if (note.purged || note.textRevision === this.baseline?.textRevision) return;
+    const isUnchanged =
+      note.textRevision === this.baseline?.textRevision && note.locked === this.baseline.locked;
+    if (note.purged || isUnchanged) return;
 
     // Opening the note again is what checks for its key.
     const content = getPublicContent(note);

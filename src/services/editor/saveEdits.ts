@@ -29,16 +29,17 @@ async function saveDraft(
 ): Promise<Baseline> {
   const [concurrent] = await selectNotes(
     transaction,
-    'WHERE id = ? AND (text_revision != ? OR purged)',
+    'WHERE id = ? AND (text_revision != ? OR locked > ? OR purged)',
     baseline.id,
     baseline.textRevision,
+    Number(baseline.locked),
   );
   if (concurrent?.purged)
     return insertNote(transaction, { ...draft, id: createId(), labelIds: [] });
 
   // Another writer changed the text first. The user keeps typing here, and its text becomes a copy.
   const next = { ...draft, locked: draft.locked || (concurrent?.locked ?? false) };
-  if (concurrent && !hasSameText(concurrent, draft)) {
+  if (concurrent && !hasSameText(concurrent, baseline) && !hasSameText(concurrent, draft)) {
     const copy = buildConflictedCopy(concurrent, i18n.t('note.conflictSuffix'));
     await putNotes(transaction, [{ ...copy, id: createId(), locked: next.locked }]);
   }

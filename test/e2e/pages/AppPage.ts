@@ -14,7 +14,7 @@ export class AppPage {
   }
 
   async launchApp(query = '') {
-    await this.page.goto(`${process.env.PREVIEW_URL}/${query}`);
+    await this.page.goto(`${process.env.PREVIEW_URL}/?emulators=test&${query.slice(1)}`);
   }
 
   getControl(role, name) {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { usePalette } from '../../../hooks/usePalette';
-import { radius, space } from '../../../theme/tokens';
+import { layout } from '../../../theme/layout';
 
 interface EventPreviewProps {
   title: string;
@@ -16,7 +16,7 @@ export function EventPreview({ title, includesText }: EventPreviewProps): ReactN
   const palette = usePalette();
 
   return (
-    <View style={[styles.preview, { backgroundColor: palette.tint }]}>
+    <View style={[layout.callout, { backgroundColor: palette.tint }]}>
       <AppText variant="caption" tone="quiet">
         {t('calendar.willCopy')}
       </AppText>
@@ -29,7 +29,3 @@ export function EventPreview({ title, includesText }: EventPreviewProps): ReactN
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { gap: space.xxs, padding: space.md, borderRadius: radius.card },
-});
