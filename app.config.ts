@@ -23,6 +23,9 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A system backup would copy notification text, which is stored outside the encrypted database.
     allowBackup: false,
+    permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these, and the system pickers need none of them.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES'],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
@@ -37,6 +40,35 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: en.permissions.faceId }],
     ['expo-local-authentication', { faceIDPermission: en.permissions.faceId }],
     'react-native-quick-crypto',
+    [
+      'expo-camera',
+      { cameraPermission: en.permissions.camera, microphonePermission: en.permissions.microphone },
+    ],
+    // Giving this plugin `false` for the camera or microphone would remove it from the whole app.
+    ['expo-image-picker', { photosPermission: en.permissions.photos }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: en.permissions.microphone,
+        speechRecognitionPermission: en.permissions.speech,
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            name: 'Note',
+            label: 'Tickfold',
+            minWidth: '110dp',
+            minHeight: '110dp',
+            resizeMode: 'horizontal|vertical',
+            widgetFeatures: 'reconfigurable',
+          },
+        ],
+      },
+    ],
+    './plugins/withPrivateWidgetImages.js',
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain'] } }],
     ['expo-quick-actions', { androidIcons: { compose: SHORTCUT_ICON, task: SHORTCUT_ICON } }],
     [

@@ -1,4 +1,4 @@
-import { createPhoneDevice } from './src/device/phoneDevice';
+import { deviceFileStore } from './dev/deviceFileStore';
 import type { Cloud } from './src/ports/cloud';
 import { registerPhoneApp } from './src/registerPhoneApp';
 
@@ -14,4 +14,4 @@ async function loadCloud(): Promise<Cloud> {
 
 const hasFirebaseProject = Boolean(firebaseOptions.apiKey && firebaseOptions.projectId);
 
-registerPhoneApp(createPhoneDevice({ loadCloud: hasFirebaseProject ? loadCloud : null }));
+registerPhoneApp({ files: deviceFileStore, loadCloud: hasFirebaseProject ? loadCloud : null });

@@ -31,8 +31,7 @@ function ReadyApp({ services, children }: { services: Services; children: ReactN
   const theme = useStore(services.settings, (settings) => settings.theme);
 
   useEffect(() => invalidateOnChange(queryClient, services.database), [queryClient, services]);
-  useEffect(() => services.intents.listenForIntents(), [services]);
-  useEffect(() => services.intents.listenForNotificationTaps(), [services]);
+
   useEffect(() => {
     const timer = setTimeout(services.startBackgroundWork, BACKGROUND_WORK_DELAY_MS);
     return () => clearTimeout(timer);
@@ -50,6 +49,28 @@ function ReadyApp({ services, children }: { services: Services; children: ReactN
 }
 
 export function App({ runtime }: { runtime: Runtime }): ReactNode {
+  const intents = useStore(runtime.store, (state) =>
+    state.status === 'ready' ? state.services.intents : undefined,
+  );
+
+  useEffect(() => intents?.listenForIntents(), [intents]);
+  useEffect(() => intents?.listenForNotificationTaps(), [intents]);
+
+  return (
+    <AppShell runtime={runtime}>
+      <AppNavigator />
+    </AppShell>
+  );
+}
+
+/** The providers, start-up states and lock. The widget's setup screen is a second root inside one. */
+export function AppShell({
+  runtime,
+  children,
+}: {
+  runtime: Runtime;
+  children: ReactNode;
+}): ReactNode {
   const state = useStore(runtime.store);
 
   useEffect(() => {
@@ -61,11 +82,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            {state.status === 'ready' && (
-              <ReadyApp services={state.services}>
-                <AppNavigator />
-              </ReadyApp>
-            )}
+            {state.status === 'ready' && <ReadyApp services={state.services}>{children}</ReadyApp>}
             {state.status === 'failed' && (
               <AppFrame theme="system">
                 <OverlayHost>

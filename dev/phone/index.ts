@@ -1,8 +1,8 @@
 import { phonePersistence } from '../../src/api/phoneAuth';
-import { createPhoneDevice } from '../../src/device/phoneDevice';
 import { registerPhoneApp } from '../../src/registerPhoneApp';
 import { createEmulatorCloud } from '../cloud/emulatorCloud';
+import { deviceFileStore } from '../deviceFileStore';
 
 const cloud = createEmulatorCloud('dev', phonePersistence);
 
-registerPhoneApp(createPhoneDevice({ loadCloud: async () => cloud }));
+registerPhoneApp({ files: deviceFileStore, loadCloud: async () => cloud });

@@ -4,7 +4,8 @@ import { createPersistedStore, type KeyValueStorage } from './persistedStore';
 
 export const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'] as const;
 
-type PermissionName = 'calendar' | 'notifications';
+type PermissionName =
+  'calendar' | 'notifications' | 'exactAlarms' | 'camera' | 'microphone' | 'overlay';
 type PermissionStatus = (typeof PERMISSION_STATUSES)[number];
 
 /** The simulated user allows whatever is asked for, unless it is already denied. */
@@ -15,7 +16,14 @@ export class SimulatedPermissions {
     this.store = createPersistedStore<Record<PermissionName, PermissionStatus>>(
       storage,
       'permissions',
-      { calendar: 'undetermined', notifications: 'undetermined' },
+      {
+        calendar: 'undetermined',
+        notifications: 'undetermined',
+        exactAlarms: 'granted',
+        camera: 'undetermined',
+        microphone: 'undetermined',
+        overlay: 'undetermined',
+      },
     );
   }
 

@@ -1,3 +1,4 @@
+import { SimulatedAndroid } from './android';
 import { SimulatedBiometrics } from './biometrics';
 import { SimulatedCalendarApp } from './calendarApp';
 import { createCalendarModule } from './calendarModule';
@@ -7,6 +8,7 @@ import { SimulatedNotifications } from './notifications';
 import { SimulatedPermissions } from './permissions';
 import type { KeyValueStorage } from './persistedStore';
 import { SimulatedSecrets } from './secrets';
+import { SimulatedSpeech } from './speech';
 import { SimulatedSystem } from './system';
 import { createCalendarAdapter } from '../../src/device/calendar/calendarAdapter';
 import type { PhonePlatform } from '../../src/device/calendar/eventCodec';
@@ -17,6 +19,8 @@ import type { Device } from '../../src/ports/device';
 /** The controls of the simulated phone, for the device panel and for tests. */
 export interface Simulator {
   disk: SimulatedDisk;
+  android: SimulatedAndroid;
+  speech: SimulatedSpeech;
   biometrics: SimulatedBiometrics;
   permissions: SimulatedPermissions;
   calendar: SimulatedCalendarApp;
@@ -26,7 +30,7 @@ export interface Simulator {
   system: SimulatedSystem;
 }
 
-type HeadlessDevice = Omit<Device, 'views' | 'documents'>;
+type HeadlessDevice = Omit<Device, 'views' | 'documents' | 'files' | 'output' | 'scanner'>;
 
 interface SimulatorOptions {
   driver: DatabaseDriver;
@@ -51,6 +55,7 @@ export function createSimulatedDevice({
   device: HeadlessDevice;
   simulator: Simulator;
 } {
+  const system = new SimulatedSystem();
   const permissions = new SimulatedPermissions(storage);
   const simulator: Simulator = {
     permissions,
@@ -60,7 +65,9 @@ export function createSimulatedDevice({
     biometrics: new SimulatedBiometrics(storage),
     links: new SimulatedLinks(),
     secrets: new SimulatedSecrets(storage),
-    system: new SimulatedSystem(),
+    system,
+    android: new SimulatedAndroid(storage, permissions, system),
+    speech: new SimulatedSpeech(permissions),
   };
 
   const device: HeadlessDevice = {
@@ -71,6 +78,9 @@ export function createSimulatedDevice({
     ),
     secrets: simulator.secrets,
     crypto: webCrypto,
+    speech: simulator.speech,
+    android:
+      platform === 'android' ? { system: simulator.android, widgets: simulator.android } : null,
     loadCloud,
     biometrics: simulator.biometrics,
     calendar: createCalendarAdapter(

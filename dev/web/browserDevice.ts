@@ -1,5 +1,7 @@
 import { browserDocuments } from './browserDocuments';
 import { browserDriver } from './browserDriver';
+import { browserFiles, browserOutput } from './browserOutput';
+import { createBrowserScanner, SimulatedCamera } from './browserScanner';
 import { createBrowserSystem } from './browserSystem';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import type { PhonePlatform } from '../../src/device/calendar/eventCodec';
@@ -34,7 +36,10 @@ export function createBrowserDevice(platform: PhonePlatform): {
     device: {
       ...device,
       documents: browserDocuments,
-      views: { TimePicker: BrowserTimePicker },
+      views: { TimePicker: BrowserTimePicker, QrCamera: SimulatedCamera },
+      files: browserFiles,
+      output: browserOutput,
+      scanner: createBrowserScanner(simulator.permissions),
       system: createBrowserSystem(device.system),
     },
   };

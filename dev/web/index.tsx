@@ -2,13 +2,15 @@ import './page.css';
 
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { createBrowserDevice } from './browserDevice';
 import { installBrowserShims } from './browserShims';
-import { App, createRuntime } from '../../src/App';
+import { App, AppShell, createRuntime } from '../../src/App';
 import { runAction } from '../../src/store/toasts';
 import { insertSampleNotes } from '../sample/sampleNotes';
 import { DevicePanel } from './panel/DevicePanel';
+import { WidgetSetupScreen } from '../../src/widget/WidgetSetupScreen';
 import { linkSampleNotes } from '../sample/sampleLinks';
 
 installBrowserShims();
@@ -37,11 +39,27 @@ if (query.has('sample')) {
   });
 }
 
+simulator.android.onWidgetAdded = async (widgetId) => {
+  const { widgets } = await runtime.getServices();
+  await widgets?.registerAddedWidget(widgetId);
+  widgets?.redrawWidgets();
+};
+
 function Preview(): ReactNode {
+  const setupWidgetId = useStore(simulator.android.store, (state) => state.setupWidgetId);
   return (
     <>
       <main className="phone">
-        <App runtime={runtime} />
+        {setupWidgetId === null ? (
+          <App runtime={runtime} />
+        ) : (
+          <AppShell runtime={runtime}>
+            <WidgetSetupScreen
+              widgetId={setupWidgetId}
+              onFinish={() => simulator.android.store.setState({ setupWidgetId: null })}
+            />
+          </AppShell>
+        )}
       </main>
       <DevicePanel simulator={simulator} />
     </>

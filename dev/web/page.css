@@ -40,7 +40,7 @@ body {
 }
 /* Focus inside a sheet that is still sliding in must not scroll the sheet's container. */
 .phone [role='dialog'] > div > div {
-  overflow: clip;
+  overflow: clip !important;
 }
 .phone [inert][style*='opacity: 0;'] {
   visibility: hidden;

@@ -6,8 +6,14 @@ import { Button } from './Button';
 import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 
+interface PermissionNoticeProps {
+  message: string;
+  /** For a permission that has a settings screen of its own. */
+  openSettings?: () => Promise<void>;
+}
+
 /** Explains a refused permission, and links to the phone's settings. */
-export function PermissionNotice({ message }: { message: string }): ReactNode {
+export function PermissionNotice({ message, openSettings }: PermissionNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { device, runSystemUi } = useServices();
 
@@ -16,7 +22,7 @@ export function PermissionNotice({ message }: { message: string }): ReactNode {
       <Button
         variant="plain"
         label={t('common.openSettings')}
-        onPress={() => runSystemUi(() => device.links.openAppSettings())}
+        onPress={() => runSystemUi(openSettings ?? (() => device.links.openAppSettings()))}
       />
     </Banner>
   );

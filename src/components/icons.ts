@@ -10,6 +10,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -22,6 +23,8 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Database from 'lucide-react-native/icons/database';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import FileText from 'lucide-react-native/icons/file-text';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
@@ -29,8 +32,10 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -40,17 +45,21 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Menu from 'lucide-react-native/icons/menu';
+import Mic from 'lucide-react-native/icons/mic';
 import Minus from 'lucide-react-native/icons/minus';
 import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
+import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
 import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
@@ -78,6 +87,7 @@ export const ICONS = {
   backup: HardDriveDownload,
   calendar: Calendar,
   calendarLinked: CalendarCheck,
+  cameraOff: CameraOff,
   check: Check,
   checklist: ListChecks,
   clearFilter: FunnelX,
@@ -91,16 +101,20 @@ export const ICONS = {
   copy: Copy,
   database: Database,
   deleteChecked: ListX,
+  dictate: Mic,
   down: ArrowDown,
   duration: Hourglass,
   edit: Pencil,
   expand: ChevronDown,
+  export: FileOutput,
   face: ScanFace,
   fingerprint: FingerprintPattern,
+  float: PictureInPicture2,
   grammar: SpellCheck,
   grid: LayoutGrid,
   grip: GripVertical,
   history: History,
+  image: Image,
   info: Info,
   key: KeyRound,
   label: Tag,
@@ -114,13 +128,16 @@ export const ICONS = {
   next: ChevronRight,
   note: StickyNote,
   open: ExternalLink,
+  pdf: FileDown,
   pin: Pin,
   plus: Plus,
   previous: ChevronLeft,
+  print: Printer,
   redo: Redo2,
   reminder: Bell,
   repeat: Repeat,
   restore: RotateCcw,
+  scan: ScanQrCode,
   search: Search,
   settings: Settings,
   share: Share2,
@@ -139,6 +156,7 @@ export const ICONS = {
   unlocked: LockOpen,
   up: ArrowUp,
   warning: TriangleAlert,
+  widget: LayoutDashboard,
 };
 
 export type IconName = keyof typeof ICONS;

@@ -12,7 +12,7 @@ import type { StackRoutes } from '../model/routes';
 export interface AppNavigation {
   navigation: NavigationContainerRef<StackRoutes>;
   showNote: (note: { id: string }) => void;
-  startNote: (template: NoteTemplate) => void;
+  startNote: (template: NoteTemplate, options?: { startsDictation: boolean }) => void;
 }
 
 export function useAppNavigation(): AppNavigation {
@@ -27,7 +27,8 @@ export function useAppNavigation(): AppNavigation {
       navigation,
       // `pop` returns to a note that is already open, where the default would reorder the stack.
       showNote: ({ id }) => navigation.navigate('Editor', { noteId: id }, { pop: true }),
-      startNote: (template) => navigation.navigate('Editor', { noteId: createId(), template }),
+      startNote: (template, options) =>
+        navigation.navigate('Editor', { noteId: createId(), template, ...options }),
     }),
     [navigation, createId],
   );

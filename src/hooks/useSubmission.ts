@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { describeError } from '../i18n';
+import { logUnexpectedError } from '../model/errors';
 
 interface Submission<Input> {
   /** Ignored while an earlier submission is running. */
   submit: (input: Input) => void;
   isBusy: boolean;
-  error: Error | null;
+  error: unknown;
   errorMessage: string | undefined;
 }
 
@@ -19,6 +20,7 @@ export function useSubmission<Input = void>(
   const isRunningRef = useRef(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (input: Input) => action(input),
+    onError: logUnexpectedError,
     onSettled: () => void (isRunningRef.current = false),
   });
 

@@ -30,7 +30,7 @@ const formatCache = new Map<string, Intl.DateTimeFormat>();
 
 /** Formats dates in the app's language, with the phone's clock setting and first weekday. */
 export class DateFormatter {
-  private readonly locale: string;
+  readonly locale: string;
 
   constructor(
     language: string,

@@ -48,6 +48,9 @@ export type ErrorCode =
   | 'aiLimitReached'
   | 'aiTextTooLong'
   | 'aiPromptInvalid'
+  | 'qrNotFound'
+  | 'imageUnreadable'
+  | 'widgetNotAdded'
   | 'nothingToCapture'
   | 'noteMissing'
   | 'noteTrashed';
@@ -62,6 +65,10 @@ export class AppError extends Error {
     super(`${code} ${JSON.stringify(params)}`, { cause });
     this.name = 'AppError';
   }
+}
+
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof AppError)) console.error(error);
 }
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {

@@ -4,6 +4,8 @@ import type { NoteType } from './note';
 
 export type LinkTarget = { type: 'note'; noteId: string } | { type: 'new'; noteType: NoteType };
 
+export const HOME_LINK = 'tickfold://';
+
 export function buildNoteLink(noteId: string): string {
   return `tickfold://note/${noteId}`;
 }

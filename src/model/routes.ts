@@ -6,7 +6,8 @@ export type DrawerRoute = 'Home' | 'Agenda' | 'Archive' | 'Trash';
 export type StackRoutes = {
   Main: { screen: DrawerRoute } | undefined;
   /** With a template, the editor starts a note if `noteId` is not stored. */
-  Editor: { noteId: string; template?: NoteTemplate };
+  Editor: { noteId: string; template?: NoteTemplate; startsDictation?: boolean };
+  Scanner: { defaults: Partial<NoteTemplate> };
   Search: undefined;
   Labels: undefined;
   Settings: undefined;

@@ -1,3 +1,6 @@
+import type { Language } from './languages';
+import type { WidgetBinding } from './widget';
+
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const VIEW_MODES = ['grid', 'list'] as const;
 export const SORT_ORDERS = ['edited', 'created', 'title', 'color'] as const;
@@ -17,6 +20,8 @@ export interface Settings {
   theme: (typeof THEME_MODES)[number];
   viewMode: (typeof VIEW_MODES)[number];
   sort: SortOrder;
+  /** Null follows the phone. */
+  language: Language | null;
   /** Maps a color id to the meaning that the user gave it. */
   colorNames: Record<string, string>;
   lastCalendarId: string | null;
@@ -33,12 +38,17 @@ export interface Settings {
   /** The newest server time that has been pulled. */
   syncCursor: number;
   lastSyncAt: number | null;
+  widgetBindings: Partial<Record<string, WidgetBinding>>;
+  pendingWidgetNote: { noteId: string; expiresAt: number } | null;
+  /** Files to remove at the next launch. */
+  exportedUris: string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   viewMode: 'grid',
   sort: 'edited',
+  language: null,
   colorNames: {},
   lastCalendarId: null,
   pin: null,
@@ -51,4 +61,7 @@ export const DEFAULT_SETTINGS: Settings = {
   syncTarget: null,
   syncCursor: 0,
   lastSyncAt: null,
+  widgetBindings: {},
+  pendingWidgetNote: null,
+  exportedUris: [],
 };

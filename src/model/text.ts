@@ -71,3 +71,21 @@ const WORD_PATTERN = /[\u3040-\u30ff\u3400-\u9fff]|[\p{L}\p{N}][^\s\u3040-\u30ff
 export function countWords(text: string): number {
   return text.match(WORD_PATTERN)?.length ?? 0;
 }
+
+const NEEDS_SPACE_AFTER_PATTERN = /[^\s\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]$/;
+const NEEDS_SPACE_BEFORE_PATTERN = /^[^\s\p{P}\u3040-\u30ff\u3400-\u9fff]/u;
+
+/** Replaces the selection with a phrase, with a space wherever it would touch another word. */
+export function splicePhrase(
+  text: string,
+  selection: TextRange,
+  phrase: string,
+): { text: string; caretOffset: number } {
+  const before = text.slice(0, selection.start);
+  const after = text.slice(selection.end);
+  const head = `${before}${NEEDS_SPACE_AFTER_PATTERN.test(before) ? ' ' : ''}${phrase}`;
+  return {
+    text: `${head}${NEEDS_SPACE_BEFORE_PATTERN.test(after) ? ' ' : ''}${after}`,
+    caretOffset: head.length,
+  };
+}

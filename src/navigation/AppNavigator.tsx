@@ -15,6 +15,7 @@ import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
@@ -70,6 +71,7 @@ export function AppNavigator(): ReactNode {
             component={EditorScreen}
             getId={({ params }) => params.noteId}
           />
+          <Stack.Screen name="Scanner" component={ScannerScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Labels" component={LabelsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

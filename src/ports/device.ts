@@ -1,8 +1,11 @@
+import type { AndroidFeatures } from './android';
 import type { BiometricVault } from './biometrics';
 import type { CalendarPort } from './calendar';
+import type { ScannerPort, SpeechPort } from './capture';
 import type { Cloud } from './cloud';
 import type { CryptoPort } from './crypto';
 import type { DocumentPort } from './documents';
+import type { FileStore, OutputPort } from './files';
 import type { LinkPort } from './links';
 import type { NotificationPort } from './notifications';
 import type { DatabaseFile, SecretStore } from './storage';
@@ -16,6 +19,12 @@ export interface Device {
   crypto: CryptoPort;
   system: SystemPort;
   links: LinkPort;
+  files: FileStore;
+  output: OutputPort;
+  scanner: ScannerPort;
+  speech: SpeechPort;
+  /** Null on iOS. */
+  android: AndroidFeatures | null;
   /** Null in a build that has no Firebase project. */
   loadCloud: (() => Promise<Cloud>) | null;
   biometrics: BiometricVault;

@@ -10,7 +10,14 @@ export interface TimePickerProps {
   renderButton: (onPress: () => void) => ReactNode;
 }
 
+export interface QrCameraProps {
+  /** Called on every frame that shows a code. */
+  onScan: (text: string) => void;
+  onError: () => void;
+}
+
 /** Components that only the platform can draw. */
 export interface NativeViews {
+  QrCamera: ComponentType<QrCameraProps>;
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -1,47 +1,101 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
+import { FloatingNoteService } from './android/floatingNoteService';
+import { WidgetService } from './android/widgetService';
 import { BackupService } from './backup/backupService';
 import { CalendarService } from './calendar/calendarService';
-import type { ServiceContext } from './context';
-import { EditorManager } from './editor/editorManager';
-import { IntentRouter } from './intentRouter';
-import { LabelService } from './labelService';
-import { AutoLock } from './lock/autoLock';
-import { Keyring } from './lock/keyring';
-import { NoteService } from './noteService';
-import { ReminderService } from './reminderService';
-import { SearchService } from './searchService';
-import { Cipher } from '../crypto/cipher';
-import type { Database } from '../db/database';
-import { readSettings, writeSettings } from '../db/settings';
-import { LockService } from './lock/lockService';
-import { SystemUiTracker } from './systemUi';
-import type { Device } from '../ports/device';
-import type { RegionalSettings } from '../ports/system';
 import { AccountService } from './cloud/accountService';
 import { CloudConnection } from './cloud/cloudConnection';
 import { DATA_KEY_NAME, SyncService } from './cloud/syncService';
 import { SyncSetup } from './cloud/syncSetup';
+import { createServiceContext, type ServiceContext } from './context';
+import { EditorManager } from './editor/editorManager';
+import { ExportService } from './exportService';
+import { IntentRouter } from './intentRouter';
+import { LabelService } from './labelService';
+import { LocaleService } from './localeService';
+import { AutoLock } from './lock/autoLock';
+import { LockService } from './lock/lockService';
+import { NoteService } from './noteService';
+import { ReminderService } from './reminderService';
+import { SearchService } from './searchService';
+import type { Database } from '../db/database';
+import type { Device } from '../ports/device';
 
-export interface Services extends ServiceContext {
-  notes: NoteService;
-  labels: LabelService;
-  search: SearchService;
-  editors: EditorManager;
-  intents: IntentRouter;
-  calendar: CalendarService;
-  reminders: ReminderService;
-  regional: StoreApi<RegionalSettings>;
-  lock: LockService;
+interface FeatureServices {
+  accounts: AccountService;
   autoLock: AutoLock;
   backup: BackupService;
+  calendar: CalendarService;
   connection: CloudConnection;
-  accounts: AccountService;
+  editors: EditorManager;
+  exporter: ExportService;
+  intents: IntentRouter;
+  labels: LabelService;
+  locale: LocaleService;
+  lock: LockService;
+  notes: NoteService;
+  reminders: ReminderService;
+  search: SearchService;
   sync: SyncService;
   syncSetup: SyncSetup;
-  /** Starts the launch work that the first screen does not wait for. */
-  startBackgroundWork(): void;
-  stopServices(): Promise<void>;
+  /** These two are null on iOS. */
+  floating: FloatingNoteService | null;
+  widgets: WidgetService | null;
+}
+
+export interface Services extends ServiceContext, FeatureServices {
+  /** Starts the launch work that the first screen does not wait for. Later calls do nothing. */
+  startBackgroundWork: () => void;
+}
+
+function createFeatureServices(context: ServiceContext): FeatureServices {
+  const { android } = context.device;
+  const notes = new NoteService(context);
+  const editors = new EditorManager(context);
+  const autoLock = new AutoLock(context, editors);
+  const connection = new CloudConnection(context);
+  const sync = new SyncService(context, connection, editors, notes);
+  const syncSetup = new SyncSetup(context, connection, sync);
+
+  return {
+    accounts: new AccountService(connection, syncSetup),
+    autoLock,
+    backup: new BackupService(context),
+    calendar: new CalendarService(context),
+    connection,
+    editors,
+    exporter: new ExportService(context),
+    intents: new IntentRouter(context, notes),
+    labels: new LabelService(context),
+    locale: new LocaleService(context),
+    lock: new LockService(context),
+    notes,
+    reminders: new ReminderService(context),
+    search: new SearchService(context),
+    sync,
+    syncSetup,
+    floating: android && new FloatingNoteService(context, android.system, autoLock),
+    widgets: android && new WidgetService(context, android.widgets),
+  };
+}
+
+function runLaunchTasks({ device, reportError }: ServiceContext, features: FeatureServices): void {
+  const { calendar, exporter, intents, locale, notes, reminders, sync, widgets } = features;
+
+  if (!sync.isConnected) {
+    notes.purgeExpiredTrash().catch(reportError);
+    // The iOS keychain outlives an uninstall, so an earlier install's key may still be there.
+    device.secrets.removeSecret(DATA_KEY_NAME).catch(reportError);
+  }
+  exporter.removeExportedFiles().catch(reportError);
+  intents.publishShortcuts().catch(reportError);
+  for (const service of [reminders, widgets, calendar, sync]) service?.startWatching();
+
+  // These hold translated text outside the app.
+  locale.onLanguageChange(() => {
+    intents.publishShortcuts().catch(reportError);
+    reminders.rearmReminders().catch(reportError);
+    widgets?.redrawWidgets();
+  });
 }
 
 export async function createServices(
@@ -49,76 +103,16 @@ export async function createServices(
   database: Database,
   reportError: (error: unknown) => void,
 ): Promise<Services> {
-  const storedSettings = await database.read(readSettings);
-  const settings = createStore(() => storedSettings);
-  database.subscribe((change) => {
-    if (Object.keys(change.settings).length > 0) settings.setState(change.settings);
-  });
-
-  const cipher = new Cipher(device.crypto);
-  const systemUi = new SystemUiTracker(database.getTime);
-  const cleanups: (() => void | Promise<void>)[] = [];
-  const context: ServiceContext = {
-    device,
-    database,
-    settings,
-    reportError,
-    cipher,
-    keyring: new Keyring(cipher),
-    changeSettings: (patch) => database.write((transaction) => writeSettings(transaction, patch)),
-    runSystemUi: systemUi.runSystemUi,
-    onForeground: (listener) =>
-      cleanups.push(
-        device.system.onActivityChange((activity) => activity === 'active' && listener()),
-      ),
-    addCleanup: (cleanup) => cleanups.push(cleanup),
-  };
-
-  const notes = new NoteService(context);
-  const editors = new EditorManager(context);
-  const calendar = new CalendarService(context);
-  const reminders = new ReminderService(context);
-  const connection = new CloudConnection(context);
-  const sync = new SyncService(context, connection, editors, notes);
-  const syncSetup = new SyncSetup(context, connection, sync);
-  const intents = new IntentRouter(context, notes);
-
-  const regional = createStore(() => device.system.getRegionalSettings());
-  context.onForeground(() => regional.setState(device.system.getRegionalSettings()));
+  const context = await createServiceContext(device, database, reportError);
+  const features = createFeatureServices(context);
+  let hasStarted = false;
 
   return {
     ...context,
-    labels: new LabelService(context),
-    search: new SearchService(context),
-    notes,
-    editors,
-    intents,
-    regional,
-    calendar,
-    reminders,
-    lock: new LockService(context),
-    autoLock: new AutoLock(context, systemUi, editors),
-    backup: new BackupService(context),
-    connection,
-    accounts: new AccountService(connection, syncSetup),
-    sync,
-    syncSetup,
-
+    ...features,
     startBackgroundWork() {
-      if (!sync.isConnected) {
-        notes.purgeExpiredTrash().catch(reportError);
-        // The iOS keychain outlives an uninstall, so an earlier install's key may still be there.
-        device.secrets.removeSecret(DATA_KEY_NAME).catch(reportError);
-      }
-      sync.startWatching();
-      intents.publishShortcuts().catch(reportError);
-      reminders.startWatching();
-      calendar.startWatching();
-    },
-
-    async stopServices() {
-      for (const cleanup of cleanups) await cleanup();
-      await database.close();
+      if (!hasStarted) runLaunchTasks(context, features);
+      hasStarted = true;
     },
   };
 }

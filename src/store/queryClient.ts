@@ -13,6 +13,7 @@ export const cacheKeys = {
   search: (criteria: SearchCriteria, isUnlocked: boolean) =>
     ['notes', 'search', criteria, isUnlocked] as const,
   sharedAttributes: (noteIds: readonly string[]) => ['notes', 'sharedAttributes', noteIds] as const,
+  widgetChoices: (query: string) => ['notes', 'widgetChoices', query] as const,
   colorsInUse: ['notes', 'colorsInUse'] as const,
   labelCounts: ['notes', 'labelCounts'] as const,
   agenda: (day: string) => ['notes', 'agenda', day] as const,

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { describeError } from '../i18n';
-import { AppError } from '../model/errors';
+import { logUnexpectedError } from '../model/errors';
 import type { UndoAction } from '../services/context';
 
 const PLAIN_DURATION_MS = 4_000;
@@ -41,7 +41,7 @@ export function postToast(message: string, options: Omit<Toast, 'message'> = {})
 }
 
 export function reportError(error: unknown): void {
-  if (!(error instanceof AppError)) console.error(error);
+  logUnexpectedError(error);
   postToast(describeError(error));
 }
 

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { CalendarSection } from './CalendarSection';
+import { CaptureSection } from './CaptureSection';
 import type { PanelProps } from './controls';
+import { HomeScreenSection } from './HomeScreenSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 
@@ -17,6 +19,8 @@ export function DevicePanel({ simulator }: PanelProps): ReactNode {
   return (
     <aside className="panel" aria-label="Device panel">
       <PhoneSection simulator={simulator} />
+      <CaptureSection simulator={simulator} />
+      <HomeScreenSection simulator={simulator} />
       <NotificationSection simulator={simulator} />
       <CalendarSection simulator={simulator} />
     </aside>

@@ -11,7 +11,7 @@ import type { StackRoutes } from '../../model/routes';
 import { runAction } from '../../store/toasts';
 
 export function EditorScreen({ route }: NativeStackScreenProps<StackRoutes, 'Editor'>): ReactNode {
-  const { noteId, template } = route.params;
+  const { noteId, template, startsDictation } = route.params;
   const { session, error } = useEditorSession(noteId, template);
 
   const { reminders } = useServices();
@@ -21,5 +21,5 @@ export function EditorScreen({ route }: NativeStackScreenProps<StackRoutes, 'Edi
   if (hasErrorCode(error, 'unlockRequired', 'otherPinRequired'))
     return <LockedNote noteId={noteId} />;
   if (error) return <UnavailableNote error={error} />;
-  return session && <NoteEditor session={session} />;
+  return session && <NoteEditor session={session} startsDictation={startsDictation} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AssistantSheet } from './assistant/AssistantSheet';
+import { DictationSheet } from './dictation/DictationSheet';
 import { useEditor, useEditorState } from './editorContext';
 import { LockButton } from './LockButton';
 import { CalendarSheet } from './schedule/CalendarSheet';
@@ -18,7 +19,8 @@ export function EditorToolbar(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { connection, database } = useServices();
-  const { session } = useEditor();
+  const editor = useEditor();
+  const { session } = editor;
   const attributes = useEditorState((state) => state.attributes);
   const hasReminder = getNextOccurrence(attributes.reminder, database.getTime()) !== undefined;
   const hasLabels = useEditorState((state) => state.labelIds.length > 0);
@@ -63,6 +65,11 @@ export function EditorToolbar(): ReactNode {
         onPress={() => openOverlay(<CalendarSheet session={session} />)}
       />
       <LockButton />
+      <IconButton
+        icon="dictate"
+        label={t('tools.dictate')}
+        onPress={() => openOverlay(<DictationSheet editor={editor} />)}
+      />
       {connection.isAvailable && (
         <IconButton
           icon="assistant"

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { ChecklistEditor } from './checklist/ChecklistEditor';
+import { DictationSheet } from './dictation/DictationSheet';
 import { type Editor, EditorContext, type SessionProps, useEditorState } from './editorContext';
 import { BODY_FIELD, EditorFocus } from './editorFocus';
 import { EditorHeader } from './EditorHeader';
@@ -15,12 +16,13 @@ import { Screen } from '../../components/Screen';
 import { usePalette } from '../../hooks/usePalette';
 import { getItems, isDraftEmpty } from '../../model/note';
 import type { EditorSession } from '../../services/editor/editorSession';
+import { openOverlay } from '../../store/overlays';
 import { layout } from '../../theme/layout';
 import { getNoteColor } from '../../theme/palette';
 
-function createEditor(session: EditorSession): Editor {
+function createEditor(session: EditorSession, shouldFocus: boolean): Editor {
   const focus = new EditorFocus();
-  if (session.isNewNote && isDraftEmpty(session.draft)) {
+  if (shouldFocus && session.isNewNote && isDraftEmpty(session.draft)) {
     focus.requestFocus(getItems(session.draft.content)[0]?.id ?? BODY_FIELD, 0);
   }
   return { session, focus };
@@ -51,8 +53,16 @@ function EditorLayout(): ReactNode {
   );
 }
 
-export function NoteEditor({ session }: SessionProps): ReactNode {
-  const [editor] = useState(() => createEditor(session));
+export function NoteEditor({
+  session,
+  startsDictation,
+}: SessionProps & { startsDictation?: boolean }): ReactNode {
+  const [editor] = useState(() => createEditor(session, !startsDictation));
+
+  useEffect(() => {
+    if (startsDictation && editor.session.isNewNote)
+      openOverlay(<DictationSheet editor={editor} />);
+  }, [editor, startsDictation]);
   return (
     <EditorContext value={editor}>
       <EditorLayout />

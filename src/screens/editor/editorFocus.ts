@@ -34,6 +34,13 @@ export class EditorFocus {
     return () => void this.fields.delete(fieldId);
   }
 
+  /** Returns where the caret is, or was before the keyboard closed. */
+  getLastCaret(): { fieldId: string; tracker: CaretTracker } | undefined {
+    const fieldId = this.store.getState().activeFieldId ?? '';
+    const field = this.fields.get(fieldId);
+    return field && { fieldId, tracker: field.tracker };
+  }
+
   recordCaretActivity(): void {
     this.lastCaretActivityAt = Date.now();
   }

@@ -13,7 +13,7 @@ interface CreateButtonProps {
 }
 
 export function CreateButton({ defaults }: CreateButtonProps): ReactNode {
-  const { startNote } = useAppNavigation();
+  const { navigation, startNote } = useAppNavigation();
   const { t } = useTranslation();
 
   const actions: CreateAction[] = [
@@ -26,6 +26,16 @@ export function CreateButton({ defaults }: CreateButtonProps): ReactNode {
       icon: 'checklist',
       label: t('home.newChecklist'),
       onPress: () => startNote({ ...defaults, type: 'checklist' }),
+    },
+    {
+      icon: 'scan',
+      label: t('scanner.title'),
+      onPress: () => navigation.navigate('Scanner', { defaults }),
+    },
+    {
+      icon: 'dictate',
+      label: t('tools.dictate'),
+      onPress: () => startNote({ ...defaults, type: 'text' }, { startsDictation: true }),
     },
   ];
 

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { AccountCard } from './AccountCard';
 import { AppearanceCard } from './AppearanceCard';
 import { BackupCard } from './BackupCard';
+import { FloatingNoteCard } from './FloatingNoteCard';
 import { LockCard } from './LockCard';
 import { SyncCard } from './SyncCard';
 import { Screen } from '../../components/Screen';
@@ -14,7 +15,7 @@ import { layout } from '../../theme/layout';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { connection } = useServices();
+  const { connection, device } = useServices();
 
   return (
     <Screen>
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
             <SyncCard />
           </>
         )}
+        {device.android && <FloatingNoteCard system={device.android.system} />}
       </ScrollView>
     </Screen>
   );

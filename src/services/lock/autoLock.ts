@@ -4,7 +4,6 @@ import { createStore } from 'zustand/vanilla';
 import type { AppActivity } from '../../ports/system';
 import type { ServiceContext } from '../context';
 import type { EditorManager } from '../editor/editorManager';
-import type { SystemUiTracker } from '../systemUi';
 
 /** The timeout while one of the app's own pickers or share sheets is what covers it. */
 const SYSTEM_UI_TIMEOUT_MS = 5 * millisecondsInMinute;
@@ -17,7 +16,7 @@ export class AutoLock {
 
   constructor(
     private readonly context: ServiceContext,
-    private readonly systemUi: SystemUiTracker,
+
     private readonly editors: EditorManager,
   ) {
     context.addCleanup(
@@ -30,7 +29,7 @@ export class AutoLock {
     if (activity === 'inactive') return;
 
     const { database, keyring, settings } = this.context;
-    const isSystemUi = this.systemUi.isShowing();
+    const isSystemUi = this.context.isSystemUiShowing();
     if (activity === 'background') {
       const timeoutMs = isSystemUi
         ? SYSTEM_UI_TIMEOUT_MS

@@ -21,6 +21,7 @@ import { combineDayAndTime } from '../../../model/noteDate';
 import { getNextOccurrence, reviseReminder } from '../../../model/reminders';
 import { layout } from '../../../theme/layout';
 import type { SessionProps } from '../editorContext';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 
 export function ReminderSheet({ session }: SessionProps): ReactNode {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ export function ReminderSheet({ session }: SessionProps): ReactNode {
   return (
     <Sheet title={t('tools.reminder')}>
       {hasPermission === false && <PermissionNotice message={t('reminder.refused')} />}
+      {hasPermission && device.android && <ExactAlarmNotice system={device.android.system} />}
       <DayField day={day} onChange={setDay} />
       <TimeField time={time} onChange={setTime} />
       <View style={layout.paddedColumn}>

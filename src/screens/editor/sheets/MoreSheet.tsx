@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChecklistOptions } from './ChecklistOptions';
+import { ShareActions } from './ShareActions';
 import { Divider } from '../../../components/Divider';
 import { Sheet } from '../../../components/Sheet';
 import { SheetAction } from '../../../components/SheetAction';
@@ -12,7 +13,7 @@ import { useCalendarAccess } from '../../../hooks/useCalendarData';
 import { useNoteActions } from '../../../hooks/useNoteActions';
 import { useServices } from '../../../hooks/useServices';
 import { convertDraft } from '../../../model/draft';
-import { formatContent, formatDraft } from '../../../model/listText';
+import { formatContent } from '../../../model/listText';
 import { getContentText, isDraftEmpty } from '../../../model/note';
 import { postToast } from '../../../store/toasts';
 import { reportSplitLines } from '../checklist/checklistCommands';
@@ -23,7 +24,7 @@ import { askEventAction } from '../schedule/askEventAction';
 
 export function MoreSheet({ session }: SessionProps): ReactNode {
   const { t } = useTranslation();
-  const { calendar, database, device, notes, runSystemUi } = useServices();
+  const { calendar, database, device, notes } = useServices();
   const hasCalendarAccess = useCalendarAccess();
   const { navigation } = useAppNavigation();
   const { archiveNotes, unarchiveNotes, trashNotes } = useNoteActions();
@@ -89,12 +90,7 @@ export function MoreSheet({ session }: SessionProps): ReactNode {
       <Divider />
       <SheetAction icon="copy" label={t('more.copy')} disabled={isEmpty} onPress={copyContent} />
       <SheetAction icon="clone" label={t('more.clone')} disabled={isEmpty} onPress={cloneAndOpen} />
-      <SheetAction
-        icon="share"
-        label={t('more.share')}
-        disabled={isEmpty}
-        onPress={() => runSystemUi(() => device.system.shareText(formatDraft(draft)))}
-      />
+      <ShareActions session={session} disabled={isEmpty} />
       <Divider />
       <SheetAction
         icon={attributes.archived ? 'unarchive' : 'archive'}
