@@ -18,5 +18,6 @@ module.exports = {
   projects: [
     { ...nodeProject, displayName: 'unit', roots: ['<rootDir>/test/unit'] },
     { ...nodeProject, displayName: 'cloud', roots: ['<rootDir>/test/cloud'] },
+    { ...nodeProject, displayName: 'release', roots: ['<rootDir>/test/release'] },
   ],
 };

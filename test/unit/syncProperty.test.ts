@@ -80,7 +80,7 @@ class SyncWorld {
     const word = `word${this.changes.length}`;
     if (action === 'edit') {
       await phone.visitNote(note.id, (session) =>
-        editBody(session, `${note.content.body} ${word}`),
+        editBody(session, `${session.draft.content.body} ${word}`),
       );
       this.expectedWords.add(word);
     } else if (action === 'purge') {

@@ -1,4 +1,5 @@
 import { expect, test } from '../fixtures';
+import { DESKTOP_OPTIONS } from '../fixtures/browser';
 
 test.beforeEach(async ({ app, editor, page }) => {
   await page.clock.install({ time: '2027-03-10T12:00:00+01:00' });
@@ -7,7 +8,7 @@ test.beforeEach(async ({ app, editor, page }) => {
 });
 
 test.describe('beside the device panel', () => {
-  test.use({ viewport: { width: 1100, height: 900 }, hasTouch: false });
+  test.use(DESKTOP_OPTIONS);
 
   test('acceptance 8: a reminder 2 minutes ahead fires, and tapping it opens the note', async ({
     app,
