@@ -96,6 +96,7 @@ export function insertSampleNotes(
         editedAt,
         versionVector: { [installId]: 1 },
         textRevision: `${installId}:1`,
+        dateRevision: `${installId}:1`,
       };
     });
     for (const batch of splitIntoBatches(notes, 1_000)) await putNotes(transaction, batch);

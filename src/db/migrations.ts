@@ -24,6 +24,7 @@ export const MIGRATIONS: readonly string[] = [
     reminder TEXT,
     version_vector TEXT NOT NULL,
     text_revision TEXT NOT NULL,
+    date_revision TEXT NOT NULL,
     sync_version INTEGER NOT NULL DEFAULT 0,
     dirty INTEGER NOT NULL DEFAULT 1,
     salt TEXT,

@@ -83,6 +83,7 @@ export function encodeNote(note: Note): Columns {
     edited_at: note.editedAt,
     version_vector: JSON.stringify(note.versionVector),
     text_revision: note.textRevision,
+    date_revision: note.dateRevision,
     dirty: 1,
     ...encodeAttributes(note),
     ...encodeDraft(note),

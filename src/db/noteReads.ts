@@ -19,6 +19,7 @@ const NOTE_JSON = `json_object(
   'purged', ${selectBoolean('purged')},
   'createdAt', created_at, 'updatedAt', updated_at, 'editedAt', edited_at,
   'versionVector', json(version_vector), 'textRevision', text_revision,
+  'dateRevision', date_revision,
   'content', json(CASE
     WHEN salt IS NOT NULL
       THEN json_object('type', 'encrypted', 'noteType', type, 'salt', salt, 'ciphertext', body)

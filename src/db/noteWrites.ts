@@ -13,7 +13,7 @@ import {
 
 export type NewNote = StoredDraft & Partial<NoteAttributes> & Pick<Note, 'id' | 'labelIds'>;
 
-export function announceNotes(transaction: Transaction, noteIds: readonly string[]): void {
+function announceNotes(transaction: Transaction, noteIds: readonly string[]): void {
   noteIds.forEach((noteId) => transaction.change.noteIds.add(noteId));
 }
 
@@ -66,12 +66,14 @@ export async function insertNote(transaction: Transaction, fields: NewNote): Pro
     purged: false,
     versionVector: { [installId]: 1 },
     textRevision: `${installId}:1`,
+    dateRevision: `${installId}:1`,
   };
   await putNotes(transaction, [note]);
   return note;
 }
 
 const NEXT_CHANGE_COUNT = `(coalesce(version_vector ->> ('$."' || ?1 || '"'), 0) + 1)`;
+const NEXT_REVISION = `?1 || ':' || ${NEXT_CHANGE_COUNT}`;
 
 /**
  * Every local change to stored notes goes through here. Besides setting `columns`, it advances
@@ -89,7 +91,8 @@ export async function recordLocalChange(
     `version_vector = json_patch(version_vector, json_object(?1, ${NEXT_CHANGE_COUNT}))`,
     'updated_at = max(?2, updated_at + 1)',
     'dirty = 1',
-    ...(isTextChange ? [`text_revision = ?1 || ':' || ${NEXT_CHANGE_COUNT}`] : []),
+    ...(isTextChange ? [`text_revision = ${NEXT_REVISION}`] : []),
+    ...('date' in columns ? [`date_revision = ${NEXT_REVISION}`] : []),
     ...Object.keys(columns).map((column) => `${column} = ?`),
   ];
   announceNotes(transaction, noteIds);

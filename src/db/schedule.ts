@@ -10,7 +10,7 @@ export function readDatedNoteIds(reader: Reader): Promise<string[]> {
     reader,
     `WHERE id IN (
        SELECT id FROM notes WHERE date IS NOT NULL
-       UNION SELECT note_id FROM calendar_links WHERE link ->> 'status' != 'unlinked'
+       UNION SELECT note_id FROM calendar_links WHERE link ->> 'status' != 'unlinked' OR link ->> 'isOwned'
      )`,
   );
 }

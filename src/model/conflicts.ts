@@ -33,8 +33,14 @@ export function deriveCopyId({ id, textRevision }: VersionedNote): string {
 
 /** Returns the note under its copy id, with no history of changes. */
 export function forkNote<Source extends VersionedNote>(note: Source): Source {
-  // The old revision could collide with one that the copy's new version vector hands out.
-  return { ...note, id: deriveCopyId(note), versionVector: {}, textRevision: 'copy:0' };
+  // An old revision could collide with one that the copy's new version vector hands out.
+  return {
+    ...note,
+    id: deriveCopyId(note),
+    versionVector: {},
+    textRevision: 'copy:0',
+    dateRevision: 'copy:0',
+  };
 }
 
 /** Returns a copy that holds the losing text of a conflict. */

@@ -1,14 +1,11 @@
 import { AppError } from './errors';
+import { normalizeDigits } from './text';
 
 const MIN_PIN_LENGTH = 6;
 const MIN_PASSWORD_LENGTH = 8;
 
-/** An Arabic or Persian keypad types its own digits. In both blocks, zero is at a multiple of 16. */
 export function normalizePin(input: string): string {
-  return input
-    .normalize('NFKC')
-    .trim()
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  return normalizeDigits(input).trim();
 }
 
 export function assertNewPin(pin: string, repeatedPin: string): void {

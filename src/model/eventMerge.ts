@@ -23,6 +23,11 @@ export function hasMarker(event: DeviceEvent, noteId: string): boolean {
   return event.description.includes(buildNoteLink(noteId));
 }
 
+/** This form of the marker tells any phone that what stands before it is the note's text. */
+export function buildTextMarker(noteId: string): string {
+  return `${buildNoteLink(noteId)}?text`;
+}
+
 export function buildEventFields(
   note: DatedNote,
   includesText: boolean,
@@ -32,7 +37,7 @@ export function buildEventFields(
   const text = content ? abbreviateText(formatContent(content).trim(), MAX_EVENT_TEXT_LENGTH) : '';
   return {
     title: getDisplayTitle({ title: note.title, preview: buildPreview(note) }) || fallbackTitle,
-    description: `${text}\n\n${buildNoteLink(note.id)}`.trim(),
+    description: text === '' ? buildNoteLink(note.id) : `${text}\n\n${buildTextMarker(note.id)}`,
     date: note.date,
   };
 }
@@ -107,11 +112,10 @@ export function mergeNoteAndEvent(
   const desired = buildEventFields(note, link.includesText, fallbackTitle);
   const title = mergeField(event.title, desired.title, link.titleDigests);
   const description = mergeField(event.description, desired.description, link.descriptionDigests);
-  if (note.locked && link.includesText) {
+  const [, ...partsAfterText] = event.description.split(buildTextMarker(note.id));
+  if (note.locked && partsAfterText.length > 0) {
     // The text of a locked note goes even if it was edited in the calendar. What follows the link stays.
-    description.value = event.description.slice(
-      event.description.lastIndexOf(buildNoteLink(note.id)),
-    );
+    description.value = buildNoteLink(note.id) + partsAfterText.at(-1);
     description.digests = [computeDigest(desired.description)];
   }
 

@@ -25,6 +25,24 @@ export function chooseLanguage(languageTags: readonly string[]): Language {
   return matches[0] ?? 'en';
 }
 
+const DEFAULT_REGIONS: Record<string, string> = { en: 'US', pt: 'BR', ar: 'SA', zh: 'CN' };
+
+/** Finds the tag itself, or else its language in the default region, or else in any region. */
+export function matchLanguageTag(
+  tag: string,
+  availableTags: readonly string[],
+): string | undefined {
+  const [language = ''] = tag.split('-');
+  const candidates = [
+    tag.split('-u-')[0],
+    `${language}-${DEFAULT_REGIONS[language] ?? language.toUpperCase()}`,
+  ];
+  return (
+    candidates.find((candidate) => candidate && availableTags.includes(candidate)) ??
+    availableTags.find((available) => available.startsWith(`${language}-`))
+  );
+}
+
 export function getLanguageDirection(language: string): Direction {
   return language === 'ar' ? 'rtl' : 'ltr';
 }

@@ -70,6 +70,8 @@ export interface Note extends StoredDraft, NoteAttributes {
   versionVector: Record<string, number>;
   /** `<install id>:<change count>` of the last change to the title or content. */
   textRevision: string;
+  /** The same for the last change to `date`. */
+  dateRevision: string;
 }
 
 export type NoteStatus = 'active' | 'archived' | 'trashed';

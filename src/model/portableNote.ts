@@ -15,6 +15,7 @@ export type PortableNote = Omit<Note, 'labelIds'> & { labels: string[] };
 
 // Keeps every date formattable, and its day four digits long.
 const timeSchema = z.int().min(Date.UTC(1000, 0)).max(Date.UTC(9999, 0));
+const revisionSchema = z.string().regex(/^[\w-]+:\d+$/);
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 function buildTextSchema(maxLength: number): z.ZodType<string> {
@@ -77,7 +78,8 @@ export const portableNoteSchema: z.ZodType<PortableNote> = z.object({
   deletedAt: timeSchema.nullable(),
   purged: z.boolean(),
   versionVector: z.record(idSchema, z.int().min(0)),
-  textRevision: z.string().regex(/^[\w-]+:\d+$/),
+  textRevision: revisionSchema,
+  dateRevision: revisionSchema,
 });
 
 /** Returns null if the text is not JSON, or does not match the schema. */

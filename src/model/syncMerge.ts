@@ -14,8 +14,8 @@ function coversVector(vector: VersionVector, other: VersionVector): boolean {
   return Object.entries(other).every(([installId, count]) => (vector[installId] ?? 0) >= count);
 }
 
-function coversRevision(vector: VersionVector, textRevision: string): boolean {
-  const [installId = '', count] = textRevision.split(':');
+function coversRevision(vector: VersionVector, revision: string): boolean {
+  const [installId = '', count] = revision.split(':');
   return coversVector(vector, { [installId]: Number(count) });
 }
 
@@ -24,6 +24,18 @@ function joinVectors(first: VersionVector, second: VersionVector): VersionVector
   for (const [installId, count] of Object.entries(second))
     joined[installId] = Math.max(count, first[installId] ?? 0);
   return joined;
+}
+
+/** True if `note` changed the field after seeing the last change that `other` made to it. */
+function hasLaterRevision(
+  note: PortableNote,
+  other: PortableNote,
+  field: 'textRevision' | 'dateRevision',
+): boolean {
+  return (
+    coversRevision(note.versionVector, other[field]) &&
+    !coversRevision(other.versionVector, note[field])
+  );
 }
 
 function settleConflict(
@@ -36,14 +48,27 @@ function settleConflict(
   const [winner, loser] = isLocalWinner ? [local, remote] : [remote, local];
   const locked = local.locked || remote.locked;
 
+  // A newer pin or color must not revert a text or date that only the other phone changed.
+  const chooseSide = (field: 'textRevision' | 'dateRevision'): PortableNote =>
+    winner.deletedAt === null && hasLaterRevision(loser, winner, field) ? loser : winner;
+  const textSide = chooseSide('textRevision');
+  const { title, content, editedAt, textRevision } = textSide;
+  const { date, dateRevision } = chooseSide('dateRevision');
+
   const note = {
     ...winner,
+    title,
+    content,
+    editedAt,
+    textRevision,
+    date,
+    dateRevision,
     locked: locked && !winner.purged,
     versionVector: joinVectors(local.versionVector, remote.versionVector),
   };
   const hasUnseenText =
     !loser.purged &&
-    !hasSameText(loser, winner) &&
+    !hasSameText(loser, textSide) &&
     !coversRevision(winner.versionVector, loser.textRevision);
   return {
     note,

@@ -3,6 +3,11 @@ export function normalizeText(text: string): string {
   return text.replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n').replace(/[\0\uFEFF]/g, '');
 }
 
+/** Converts full-width, Arabic and Persian digits. In the last two, zero is at a multiple of 16. */
+export function normalizeDigits(text: string): string {
+  return text.normalize('NFKC').replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 function isLowSurrogate(text: string, index: number): boolean {
   const codeUnit = text.charCodeAt(index);
   return codeUnit >= 0xdc00 && codeUnit <= 0xdfff;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { SystemUiTracker } from './systemUi';
+import { type SystemUiKind, SystemUiTracker } from './systemUi';
 import type { Database } from '../db/database';
 import type { Settings } from '../model/settings';
 import type { Device } from '../ports/device';
@@ -22,8 +22,8 @@ export interface ServiceContext {
   /** Calls the listener each time the app returns to the foreground. */
   onForeground: (listener: () => void) => void;
   /** Wraps a call that shows a picker, share sheet or permission dialog over the app. */
-  runSystemUi: <Result>(showUi: () => Promise<Result>) => Promise<Result>;
-  isSystemUiShowing: () => boolean;
+  runSystemUi: <Result>(showUi: () => Promise<Result>, kind?: SystemUiKind) => Promise<Result>;
+  getLockDelayMs: () => number;
   /** Registers work to do before the database closes. */
   addCleanup: (cleanup: () => void | Promise<void>) => void;
   stopServices: () => Promise<void>;
@@ -59,7 +59,7 @@ export async function createServiceContext(
         device.system.onActivityChange((activity) => activity === 'active' && listener()),
       ),
     runSystemUi: systemUi.runSystemUi,
-    isSystemUiShowing: () => systemUi.isShowing(),
+    getLockDelayMs: systemUi.getLockDelayMs,
     addCleanup: (cleanup) => cleanups.push(cleanup),
 
     async stopServices() {

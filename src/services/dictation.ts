@@ -41,11 +41,11 @@ export class Dictation {
     private readonly insertPhrase: (phrase: string) => void,
   ) {}
 
-  async startListening(languageTag: string, isOnline: boolean): Promise<void> {
+  async startListening(preferredTag: string, isOnline: boolean): Promise<void> {
     const { speech } = this.context.device;
     this.store.setState({ status: 'starting' });
 
-    const isOnDevice = await speech.canRecognizeOnDevice(languageTag);
+    const { languageTag, isOnDevice } = await speech.chooseRecognizer(preferredTag);
     if (!isOnDevice && !isOnline) return this.finishListening('needsConnection');
     if (!(await this.context.runSystemUi(() => speech.requestPermission(isOnDevice))))
       return this.finishListening('refused');

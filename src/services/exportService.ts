@@ -29,8 +29,9 @@ export class ExportService {
   }
 
   printNote(draft: Draft): Promise<void> {
-    return this.context.runSystemUi(() =>
-      this.context.device.output.printHtml(buildPrintHtml(draft)),
+    return this.context.runSystemUi(
+      () => this.context.device.output.printHtml(buildPrintHtml(draft)),
+      'handOff',
     );
   }
 
@@ -63,8 +64,9 @@ export class ExportService {
 
     const uri = await device.files.put(fileName, bytes);
     await changeSettings({ exportedUris: [...settings.getState().exportedUris, uri] });
-    await runSystemUi(() =>
-      device.output.shareFile({ uri, fileName, mimeType: MIME_TYPES[extension] }),
+    await runSystemUi(
+      () => device.output.shareFile({ uri, fileName, mimeType: MIME_TYPES[extension] }),
+      'handOff',
     );
   }
 }

@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { createServices, type Services } from './services';
 import { openDatabase } from '../db/database';
+import { i18n } from '../i18n';
+import { chooseLanguage } from '../model/languages';
 import type { Device } from '../ports/device';
 
 type RuntimeState =
@@ -59,6 +61,10 @@ export class Runtime {
       this.store.setState({ status: 'ready', services }, true);
       return services;
     } catch (error) {
+      // The user's own choice of language is in the database that did not open.
+      void i18n.changeLanguage(
+        chooseLanguage(this.device.system.getRegionalSettings().languageTags),
+      );
       this.servicesPromise = null;
       this.store.setState({ status: 'failed', error }, true);
       throw error;

@@ -51,7 +51,7 @@ function createFeatureServices(context: ServiceContext): FeatureServices {
   const { android } = context.device;
   const notes = new NoteService(context);
   const editors = new EditorManager(context);
-  const autoLock = new AutoLock(context, editors);
+  const autoLock = new AutoLock(context);
   const connection = new CloudConnection(context);
   const sync = new SyncService(context, connection, editors, notes);
   const syncSetup = new SyncSetup(context, connection, sync);

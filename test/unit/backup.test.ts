@@ -110,6 +110,17 @@ test.each([
   expect(await readBodies(source)).toEqual(expected);
 });
 
+test('without the PIN, a restore cannot replace a locked note', async () => {
+  const bytes = await buildBackup();
+  await source.services.lock.setPin('246810');
+  await source.lockNote(noteId);
+  await source.launchApp();
+  expect(await restoreBackup(source, bytes, async () => 'replace')).toMatchObject({
+    added: 1,
+    replaced: 0,
+  });
+});
+
 test('a note that was deleted for good returns under a new id', async () => {
   const bytes = await buildBackup();
   await source.services.notes.deletePermanently([noteId]);

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 
+import { parseBackupFile } from '../../src/services/backup/backupFile';
 import { listEventsWithoutNotes } from '../../src/services/calendar/otherEvents';
 import { editBody, editTitle } from '../../src/services/editor/commands';
 import {
@@ -107,7 +108,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     test('included text follows the note', async () => {
       await addEvent({ includesText: true });
       await editAndRefresh(editBody, 'bring the card');
-      expect(calendarApp.events[0].notes).toBe(`bring the card\n\ntickfold://note/${noteId}`);
+      expect(calendarApp.events[0].notes).toBe(`bring the card\n\ntickfold://note/${noteId}?text`);
     });
   });
 
@@ -188,6 +189,24 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
       await editAndRefresh(editTitle, 'Dentist');
       expect(await readLinkState(phone, noteId)).toBe('dated');
       expect(calendarApp.events).toMatchObject([{ title: 'Dentsit' }]);
+    });
+
+    test('Add after Unlink reuses the kept event, with the chosen calendar and alert', async () => {
+      await phone.services.calendar.unlinkEvent(noteId, 'keep');
+      await addEvent({ calendarId: 'team', alertMinutesBefore: 10 });
+      expect(calendarApp.events).toMatchObject([
+        { calendarId: 'team', alarms: [{ relativeOffset: -10 }] },
+      ]);
+    });
+
+    test('finds its event again after a permanent delete and a restore', async () => {
+      const { backup, notes } = phone.services;
+      const file = parseBackupFile(await backup.buildBackup('password'));
+      await notes.deletePermanently([noteId]);
+      await backup.restoreBackup(file, 'password', jest.fn());
+
+      const [restoredNote] = await phone.readAllNotes();
+      expect(await readLinkState(phone, restoredNote.id)).toBe('linked');
     });
 
     test('causes no write when nothing changed', async () => {

@@ -59,6 +59,12 @@ describe('locking a dated checklist with a reminder', () => {
     await waitUntil(async () => expect(await dumpEverything()).not.toContain('zebra42'));
   });
 
+  test('clears an event that was unlinked and kept', async () => {
+    await phone.services.calendar.unlinkEvent(listId, 'keep');
+    await phone.lockNote(listId);
+    await waitUntil(async () => expect(await dumpEverything()).not.toContain('zebra42'));
+  });
+
   test('clears the event once the calendar can be reached again, even if its text was edited', async () => {
     const [event] = phone.simulator.calendar.events;
     phone.simulator.calendar.editEvent(event.id, { notes: `edited ${event.notes}\nmy footer` });
@@ -99,10 +105,21 @@ describe('a locked note', () => {
     expect(await phone.readText(cloneId)).toBe('secret');
   });
 
-  test('has its unsaved text encrypted before the key is dropped', async () => {
+  test('that is new and still empty stays locked across the timeout', async () => {
+    const { editors } = phone.services;
+    const session = await editors.openSession('new', { type: 'text' });
+    session.setLocked(true);
+    phone.services.keyring.dropKeys();
+    editors.releaseSession(session);
+
+    await unlockWithPin(PIN);
+    expect((await editors.openSession('new', { type: 'text' })).state.locked).toBe(true);
+  });
+
+  test('has text encrypted that is saved after the key is dropped', async () => {
     const session = await phone.services.editors.openSession(noteId);
     editBody(session, 'secrets');
-    phone.simulator.system.setActivity('background');
+    phone.services.keyring.dropKeys();
     await session.autosaver.flushChanges();
 
     expect((await phone.readNote(noteId)).content.type).toBe('encrypted');
@@ -139,6 +156,17 @@ describe('the PIN', () => {
     await expect(unlockWithPin(PIN)).rejects.toThrow('pinWait');
     await jest.advanceTimersByTimeAsync(1_000);
     await unlockWithPin(PIN);
+  });
+
+  test('works on a full disk, after one wait', async () => {
+    jest.useFakeTimers();
+    await phone.launchApp();
+    phone.simulator.disk.store.setState({ isFull: true });
+    await expect(unlockWithPin(PIN)).rejects.toThrow('pinWait');
+
+    await jest.advanceTimersByTimeAsync(30_000);
+    await unlockWithPin(PIN);
+    expect(isUnlocked()).toBe(true);
   });
 
   test('a failure at any step of a change leaves the old PIN working', async () => {
@@ -225,10 +253,12 @@ describe('the timeout', () => {
   );
 
   test.each([
-    [30, true],
-    [600, false],
-  ])('after %d s in the app’s own picker, leaves isUnlocked %s', async (seconds, expected) => {
-    await phone.services.runSystemUi(async () => leaveFor(seconds));
+    [120, 'dialog', true],
+    [600, 'dialog', false],
+    [20, 'handOff', true],
+    [40, 'handOff', false],
+  ])('after %d s in the app’s own %s, leaves isUnlocked %s', async (seconds, kind, expected) => {
+    await phone.services.runSystemUi(async () => leaveFor(seconds), kind);
     expect(isUnlocked()).toBe(expected);
   });
 });

@@ -9,8 +9,10 @@ import {
   parseBackupFile,
 } from './backupFile';
 import { type Clash, planRestore } from './restorePlan';
+import { readCalendarLinks, writeCalendarLink } from '../../db/calendarLinks';
 import type { Transaction } from '../../db/database';
 import { findOrInsertLabel, readLabels } from '../../db/labels';
+import { encodeAttributes } from '../../db/noteColumns';
 import { selectNoteIds } from '../../db/noteReads';
 import { recordLocalChange } from '../../db/noteWrites';
 import { putPortableNotes, readPortableNotes } from '../../db/portableNotes';
@@ -97,7 +99,11 @@ export class BackupService {
     const { cipher, database } = this.context;
     const contents = await decryptBackup(cipher, file, password);
 
-    const { clashes } = await database.read((reader) => planRestore(reader, contents.notes));
+    const plan = await database.read((reader) => planRestore(reader, contents.notes));
+    // Replacing a locked note cannot be undone, so without the PIN both are kept.
+    const clashes = plan.clashes.filter(
+      ({ local }) => !local.locked || this.context.keyring.isUnlocked,
+    );
     const approvedRevisions = new Map<string, string>();
     for (const [index, clash] of clashes.entries()) {
       const decision = await decideClash(clash, clashes.length - index);
@@ -131,7 +137,7 @@ export class BackupService {
     let added = 0;
     let replaced = 0;
     for (const [index, batch] of splitIntoBatches(notes, BATCH_SIZE).entries()) {
-      const { additions, clashes } = await planRestore(transaction, batch);
+      const { additions, clashes, revivedIds } = await planRestore(transaction, batch);
       const replacements = clashes.filter(shouldReplace);
       const copies = clashes
         .filter((clash) => !shouldReplace(clash))
@@ -143,6 +149,14 @@ export class BackupService {
 
       await putPortableNotes(transaction, [...additions, ...copies], createId);
       await this.replaceNotes(transaction, replacements);
+      for (const link of await readCalendarLinks(transaction, [...revivedIds.keys()])) {
+        // The event's marker names the old id, so the note can follow the event but not write to it.
+        await writeCalendarLink(transaction, {
+          ...link,
+          noteId: revivedIds.get(link.noteId) ?? link.noteId,
+          isOwned: false,
+        });
+      }
       added += additions.length + copies.length;
       replaced += replacements.length;
       onProgress?.(index * BATCH_SIZE + batch.length, notes.length);
@@ -161,11 +175,9 @@ export class BackupService {
       updatedAt: local.updatedAt,
     }));
     await putPortableNotes(transaction, notes, this.context.device.crypto.createId);
-    await recordLocalChange(
-      transaction,
-      notes.map((note) => note.id),
-      {},
-      { isTextChange: true },
-    );
+    for (const { id, date } of notes)
+      await recordLocalChange(transaction, [id], encodeAttributes({ date }), {
+        isTextChange: true,
+      });
   }
 }

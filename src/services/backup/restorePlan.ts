@@ -16,6 +16,8 @@ export interface Clash {
 export interface RestorePlan {
   additions: PortableNote[];
   clashes: Clash[];
+  /** Maps the id of a note that was deleted for good to the id that it returns under. */
+  revivedIds: Map<string, string>;
 }
 
 function serializeAttributes(note: PortableNote): string {
@@ -62,7 +64,7 @@ export async function planRestore(
       restoredNotes.map((note) => note.id),
     ),
   );
-  const plan: RestorePlan = { additions: [], clashes: [] };
+  const plan: RestorePlan = { additions: [], clashes: [], revivedIds: new Map() };
 
   for (const restored of restoredNotes) {
     const local = localNotes.get(restored.id);
@@ -71,8 +73,12 @@ export async function planRestore(
     } else if (local.purged || !isIdentical(local, restored)) {
       // Under its old id, a note that was deleted for good would lose to its tombstone in sync.
       const fork = await findUnusedFork(reader, restored);
-      if (fork && local.purged) plan.additions.push(fork);
-      else if (fork) plan.clashes.push({ local, restored, copyId: fork.id });
+      if (fork && local.purged) {
+        plan.additions.push(fork);
+        plan.revivedIds.set(local.id, fork.id);
+      } else if (fork) {
+        plan.clashes.push({ local, restored, copyId: fork.id });
+      }
     }
   }
   return plan;

@@ -77,8 +77,13 @@ export class CalendarService {
     return hasAccess;
   }
 
-  /** Puts a dated note in the calendar. If its event is already there, that one is linked. */
-  addEvent(
+  /** Puts a dated note in the calendar. If its event is already there, that one is used. */
+  async addEvent(noteId: string, options: EventOptions): Promise<void> {
+    await this.createOrRelinkEvent(noteId, options);
+    await this.moveEvent(noteId, options.calendarId);
+  }
+
+  private createOrRelinkEvent(
     noteId: string,
     { calendarId, alertMinutesBefore, includesText }: EventOptions,
   ): Promise<void> {
@@ -96,10 +101,11 @@ export class CalendarService {
         (await reconciler.finder.findMarkedEvent(noteId, note.date, WIDE_SEARCH_MONTHS));
       if (event) {
         const link = previousEvent && previousLink ? previousLink : buildAdoptedLink(note, event);
-        const mayHoldText = includesText || (note.locked && link.includesText);
+        if (alertMinutesBefore !== null)
+          await this.context.device.calendar.updateEvent(event.id, { alertMinutesBefore });
         return reconciler.mergeWithEvent(note, event, {
           ...link,
-          includesText: mayHoldText,
+          includesText,
           eventDate: event.date,
         });
       }
@@ -185,7 +191,10 @@ export class CalendarService {
 
   async showEvent({ noteId, eventId }: CalendarLink): Promise<void> {
     if (eventId !== null)
-      await this.context.runSystemUi(() => this.context.device.calendar.showEvent(eventId));
+      await this.context.runSystemUi(
+        () => this.context.device.calendar.showEvent(eventId),
+        'handOff',
+      );
     await this.refreshLinks(noteId);
   }
 

@@ -8,10 +8,11 @@ import { splitIntoBatches } from '../../model/collections';
 import {
   buildEventFields,
   buildLink,
+  buildTextMarker,
   type DatedNote,
   mergeNoteAndEvent,
 } from '../../model/eventMerge';
-import { buildNoteLink } from '../../model/links';
+import type { Note } from '../../model/note';
 import { isSameDate } from '../../model/noteDate';
 import type { ServiceContext } from '../context';
 
@@ -20,7 +21,7 @@ const BATCH_SIZE = 50;
 
 /** Builds the link to a marked event that this phone has no record of, as after a restore. */
 export function buildAdoptedLink(note: DatedNote, event: DeviceEvent): CalendarLink {
-  const includesText = !event.description.trim().startsWith(buildNoteLink(note.id));
+  const includesText = event.description.includes(buildTextMarker(note.id));
   const fields = buildEventFields(note, includesText, i18n.t('note.untitled'));
   return { ...buildLink(note.id, event.calendarId, fields), includesText };
 }
@@ -43,16 +44,15 @@ export class LinkReconciler {
         links: await readCalendarLinks(reader, batch),
       }));
 
-      for (const { date, ...note } of notes) {
+      for (const note of notes.filter(({ purged }) => !purged)) {
         const link = links.find(({ noteId }) => noteId === note.id);
-        if (link?.status === 'unlinked' || note.purged) continue;
-
-        if (date)
-          await this.reconcileNote({ ...note, date }, link).catch((error) => errors.push(error));
-        else if (link)
-          await this.releaseLink({ ...note, date: link.eventDate }, link).catch((error) =>
-            errors.push(error),
-          );
+        try {
+          if (note.date && link?.status !== 'unlinked')
+            await this.reconcileNote({ ...note, date: note.date }, link);
+          else if (link) await this.releaseLink(note, link);
+        } catch (error) {
+          errors.push(error);
+        }
       }
     }
     if (errors.length > 0) throw errors[0];
@@ -102,10 +102,23 @@ export class LinkReconciler {
     else if (link.status === 'linked') await this.saveLink({ ...link, status: 'removed' });
   }
 
-  /** The date was removed on another phone. The event stays, but not a locked note's text. */
-  private async releaseLink(note: DatedNote, link: CalendarLink): Promise<void> {
-    if (note.locked) await this.reconcileNote(note, link);
-    await this.saveLink({ ...link, status: 'unlinked' });
+  /** The note was unlinked or lost its date. Its event stays, but not with a locked note's text. */
+  private async releaseLink(note: Note, link: CalendarLink): Promise<void> {
+    const mayHoldLockedText = note.locked && link.isOwned;
+    if (link.status === 'unlinked' && !mayHoldLockedText) return;
+
+    const event = mayHoldLockedText ? await this.finder.findLinkedEvent(link) : null;
+    if (event) {
+      const { eventPatch } = mergeNoteAndEvent(
+        { ...note, date: event.date },
+        event,
+        link,
+        i18n.t('note.untitled'),
+      );
+      if (Object.keys(eventPatch).length > 0)
+        await this.context.device.calendar.updateEvent(event.id, eventPatch);
+    }
+    await this.saveLink({ ...link, status: 'unlinked', isOwned: link.isOwned && !note.locked });
   }
 
   private async undoInterruptedMove({ moveSnapshot }: CalendarLink): Promise<DeviceEvent | null> {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { EditorSession } from './editorSession';
+import { EditorSession, type EditorState } from './editorSession';
 import { readNote } from '../../db/noteReads';
 import { purgeNotes } from '../../db/noteWrites';
 import { assertWithinLimits, buildContent } from '../../model/draft';
@@ -22,6 +22,12 @@ export class EditorManager {
 
   /** Maps each live session to the number of screens that show it. */
   private readonly referenceCounts = new Map<EditorSession, number>();
+
+  /** New notes whose first visit was interrupted by the lock. They go on as they were. */
+  private readonly interruptedNotes = new Map<
+    string,
+    Pick<EditorState, 'attributes' | 'labelIds' | 'locked'>
+  >();
 
   constructor(private readonly context: ServiceContext) {
     context.database.subscribe((change) =>
@@ -52,7 +58,6 @@ export class EditorManager {
     if (note?.deletedAt) throw new AppError(note.purged ? 'noteMissing' : 'noteTrashed');
 
     const draft = note && (await keyring.decryptDraft(note));
-    if (note?.locked && !keyring.isUnlocked) throw new AppError('unlockRequired');
 
     const session =
       this.sessions.find(({ state }) => state.noteId === noteId && !state.isRevoked) ??
@@ -60,6 +65,7 @@ export class EditorManager {
         note && draft ? this.loadSession(note, draft) : this.startSession(noteId, template),
       );
     this.referenceCounts.set(session, (this.referenceCounts.get(session) ?? 0) + 1);
+    this.interruptedNotes.delete(noteId);
     return session;
   }
 
@@ -84,6 +90,7 @@ export class EditorManager {
       this.context,
       { noteId, history, attributes: pickAttributes(note), labelIds, locked, editedAt },
       note,
+      this.interruptedNotes.has(noteId),
     );
   }
 
@@ -107,8 +114,10 @@ export class EditorManager {
         labelIds,
         locked: false,
         editedAt: null,
+        ...this.interruptedNotes.get(noteId),
       },
       null,
+      true,
     );
     if (!isDraftEmpty(draft)) session.autosaver.recordChange('immediate');
     return session;
@@ -116,6 +125,10 @@ export class EditorManager {
 
   private watchSession(session: EditorSession): EditorSession {
     session.store.subscribe((state, previous) => {
+      const { noteId, attributes, labelIds, locked } = state;
+      if (state.isRevoked && !previous.isRevoked && session.isNewNote)
+        this.interruptedNotes.set(noteId, { attributes, labelIds, locked });
+
       if (state.saveStatus === previous.saveStatus) return;
       this.store.setState({
         hasFailedSave: this.sessions.some((other) => other.state.saveStatus === 'failed'),
@@ -126,11 +139,11 @@ export class EditorManager {
   }
 
   private closeIfFinished(session: EditorSession): void {
-    const { noteId, editedAt, saveStatus } = session.state;
+    const { noteId, editedAt, isRevoked, saveStatus } = session.state;
     if (this.referenceCounts.get(session) !== 0 || saveStatus !== 'saved') return;
 
     this.referenceCounts.delete(session);
-    if (session.isNewNote && editedAt !== null && isDraftEmpty(session.draft)) {
+    if (session.isNewNote && !isRevoked && editedAt !== null && isDraftEmpty(session.draft)) {
       this.context.database
         .write((transaction) => purgeNotes(transaction, [noteId]))
         .catch(this.context.reportError);

@@ -23,6 +23,7 @@ import {
   pickAttributes,
 } from '../../model/note';
 import type { ServiceContext } from '../context';
+import { encryptContent, type KeySet } from '../lock/keyring';
 
 export interface EditorState {
   noteId: string;
@@ -46,9 +47,11 @@ function applyAssignments(labelIds: readonly string[], assignments: LabelAssignm
 /** One visit to one note: its state in memory, kept in step with the database. */
 export class EditorSession {
   readonly store: StoreApi<EditorState>;
-  readonly isNewNote: boolean;
+
   readonly autosaver: Autosaver;
 
+  /** Kept past a lock, so that a late or retried save is still encrypted. */
+  private keySet: KeySet | null;
   private savedDraft: Draft;
   private hasSavedText: boolean;
   private pendingAttributes: Partial<NoteAttributes> = {};
@@ -61,10 +64,11 @@ export class EditorSession {
     private readonly context: ServiceContext,
     initialState: Omit<EditorState, 'saveStatus'>,
     private baseline: Baseline | null,
+    readonly isNewNote: boolean,
   ) {
     this.store = createStore<EditorState>(() => ({ ...initialState, saveStatus: 'saved' }));
     this.savedDraft = initialState.history.present;
-    this.isNewNote = baseline === null;
+    this.keySet = initialState.locked ? context.keyring.requireKeys() : null;
     this.hasSavedText = this.isNewNote;
     this.autosaver = new Autosaver(
       () => this.enqueue(() => this.saveChanges()),
@@ -111,6 +115,7 @@ export class EditorSession {
   }
 
   setLocked(locked: boolean): void {
+    this.keySet = locked ? this.context.keyring.requireKeys() : null;
     this.store.setState({ locked });
     this.autosaver.recordChange('immediate');
   }
@@ -144,7 +149,10 @@ export class EditorSession {
     const { noteId, attributes, labelIds, locked } = this.state;
     if (!baseline && isDraftEmpty(draft)) return;
 
-    const storedDraft = await this.context.keyring.encryptDraft(draft, locked);
+    const content = this.keySet
+      ? await encryptContent(this.context.cipher, this.keySet, draft.content)
+      : draft.content;
+    const storedDraft = { title: draft.title, content, locked };
     const hasTextChanged = draft !== this.savedDraft;
     const edits = {
       draft: hasTextChanged || locked !== baseline?.locked ? storedDraft : null,

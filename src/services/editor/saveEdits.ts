@@ -5,7 +5,12 @@ import { insertNote, putNotes, writeAttributes, writeDraft } from '../../db/note
 import { insertVersion } from '../../db/versions';
 import { i18n } from '../../i18n';
 import { buildConflictedCopy, hasSameText } from '../../model/conflicts';
-import type { Note, NoteAttributes, StoredDraft } from '../../model/note';
+import {
+  isAwaitingEncryption,
+  type Note,
+  type NoteAttributes,
+  type StoredDraft,
+} from '../../model/note';
 
 /** The stored text that an editor's changes are based on. */
 export type Baseline = StoredDraft & Pick<Note, 'id' | 'textRevision' | 'editedAt'>;
@@ -29,19 +34,24 @@ async function saveDraft(
 ): Promise<Baseline> {
   const [concurrent] = await selectNotes(
     transaction,
-    'WHERE id = ? AND (text_revision != ? OR locked > ? OR purged)',
+    'WHERE id = ? AND (text_revision != ? OR locked > ? OR purged OR ?)',
     baseline.id,
     baseline.textRevision,
     Number(baseline.locked),
+    // Encryption removes such a note's item rows without changing its revision.
+    Number(isAwaitingEncryption(baseline)),
   );
   if (concurrent?.purged)
     return insertNote(transaction, { ...draft, id: createId(), labelIds: [] });
 
+  const wasLockedElsewhere = concurrent?.locked === true && !baseline.locked;
+  const next = { ...draft, locked: draft.locked || wasLockedElsewhere };
+
   // Another writer changed the text first. The user keeps typing here, and its text becomes a copy.
-  const next = { ...draft, locked: draft.locked || (concurrent?.locked ?? false) };
+
   if (concurrent && !hasSameText(concurrent, baseline) && !hasSameText(concurrent, draft)) {
     const copy = buildConflictedCopy(concurrent, i18n.t('note.conflictSuffix'));
-    await putNotes(transaction, [{ ...copy, id: createId(), locked: next.locked }]);
+    await putNotes(transaction, [{ ...copy, id: createId(), locked: copy.locked || next.locked }]);
   }
 
   const textRevision = await writeDraft(transaction, concurrent ?? baseline, next, editedAt);

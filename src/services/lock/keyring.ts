@@ -55,21 +55,13 @@ export class Keyring {
   }
 
   requireKeys(): KeySet {
-    if (!this.isUnlocked || !this.keySet) throw new AppError('unlockRequired');
+    if (!this.keySet) throw new AppError('unlockRequired');
     return this.keySet;
   }
 
-  /** Decryption stops at once. The keys still encrypt until `savePendingText` has settled. */
-  async dropKeys(savePendingText?: () => Promise<void>): Promise<void> {
+  dropKeys(): void {
+    this.keySet = null;
     this.store.setState({ isUnlocked: false });
-    await Promise.allSettled([savePendingText?.()]);
-    if (!this.isUnlocked) this.keySet = null;
-  }
-
-  /** With no key in memory, a locked draft stays plain, hidden until the next unlock encrypts it. */
-  async encryptDraft({ title, content }: Draft, locked: boolean): Promise<StoredDraft> {
-    if (!locked || !this.keySet) return { title, content, locked };
-    return { title, content: await encryptContent(this.cipher, this.keySet, content), locked };
   }
 
   async decryptDraft({ title, content, locked }: StoredDraft): Promise<Draft> {

@@ -85,7 +85,7 @@ export class LockService {
       await unlockAllNotes(transaction, cipher, keySet);
       await writeSettings(transaction, { pin: null, lockEnabled: false });
     });
-    await keyring.dropKeys();
+    keyring.dropKeys();
   }
 
   /** Takes the PIN that a note from elsewhere was locked with. A phone with no PIN adopts it. */

@@ -11,6 +11,7 @@ const WAIT_SECONDS = 30;
 export class PinAttempts {
   readonly store = createStore(() => ({ waitSeconds: 0 }));
   private readonly enqueue = pLimit(1);
+  private hasJustWaited = false;
   private timer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly context: ServiceContext) {
@@ -26,24 +27,32 @@ export class PinAttempts {
       if (waitSeconds > 0) throw new AppError('pinWait', { seconds: waitSeconds });
 
       const failedPinCount = this.context.settings.getState().failedPinCount + 1;
-      await this.context.changeSettings({ failedPinCount });
+      await this.context.changeSettings({ failedPinCount }).catch((error: unknown) => {
+        // A full disk must not lock the owner out. An attempt that cannot be counted costs a whole wait.
+        if (this.hasJustWaited) return;
+        this.countDown(WAIT_SECONDS);
+        throw new AppError('pinWait', { seconds: WAIT_SECONDS }, error);
+      });
+      this.hasJustWaited = false;
 
       const result = await checkPin();
       if (result === null) {
         if (failedPinCount >= MAX_FAILED_COUNT) this.countDown(WAIT_SECONDS);
         throw new AppError('pinWrong');
       }
-      await this.context.changeSettings({ failedPinCount: 0 });
+      await this.resetCount();
       return result;
     });
   }
 
   private countDown(waitSeconds: number): void {
     this.store.setState({ waitSeconds });
+    this.hasJustWaited = waitSeconds === 0;
     if (waitSeconds > 0) this.timer = setTimeout(() => this.countDown(waitSeconds - 1), 1_000);
-    else
-      this.enqueue(() => this.context.changeSettings({ failedPinCount: 0 })).catch(
-        this.context.reportError,
-      );
+    else void this.enqueue(() => this.resetCount());
+  }
+
+  private resetCount(): Promise<void> {
+    return this.context.changeSettings({ failedPinCount: 0 }).catch(this.context.reportError);
   }
 }
