@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 import en from './src/i18n/locales/en.json';
@@ -5,10 +8,28 @@ import en from './src/i18n/locales/en.json';
 const APPLICATION_ID = 'app.tickfold';
 const ACCENT_COLOR = '#2563eb';
 
-const SHORTCUT_ICON = {
-  foregroundImage: './assets/icon-foreground.png',
-  backgroundColor: ACCENT_COLOR,
-};
+const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
+const languages = readdirSync(LOCALES_DIRECTORY).map((fileName) => path.parse(fileName).name);
+
+/** Both platforms name Simplified Chinese by its script. */
+function getPlatformLocale(language: string): string {
+  return language === 'zh' ? 'zh-Hans' : language;
+}
+
+function readUsageTexts(language: string): Record<string, string> {
+  const { permissions } = JSON.parse(
+    readFileSync(path.join(LOCALES_DIRECTORY, `${language}.json`), 'utf8'),
+  ) as typeof en;
+  return {
+    NSCalendarsUsageDescription: permissions.calendar,
+    NSCalendarsFullAccessUsageDescription: permissions.calendar,
+    NSCameraUsageDescription: permissions.camera,
+    NSFaceIDUsageDescription: permissions.faceId,
+    NSMicrophoneUsageDescription: permissions.microphone,
+    NSPhotoLibraryUsageDescription: permissions.photos,
+    NSSpeechRecognitionUsageDescription: permissions.speech,
+  };
+}
 
 const config: ExpoConfig = {
   name: 'Tickfold',
@@ -18,6 +39,9 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    languages.map((language) => [getPlatformLocale(language), { ios: readUsageTexts(language) }]),
+  ),
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   android: {
     package: APPLICATION_ID,
@@ -40,6 +64,8 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: en.permissions.faceId }],
     ['expo-local-authentication', { faceIDPermission: en.permissions.faceId }],
     'react-native-quick-crypto',
+    // No supportsRTL: on iOS it would undo the direction that a language override sets.
+    ['expo-localization', { supportedLocales: languages.map(getPlatformLocale) }],
     [
       'expo-camera',
       { cameraPermission: en.permissions.camera, microphonePermission: en.permissions.microphone },
@@ -70,7 +96,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withPrivateWidgetImages.js',
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain'] } }],
-    ['expo-quick-actions', { androidIcons: { compose: SHORTCUT_ICON, task: SHORTCUT_ICON } }],
+    './plugins/withoutIntentReplay.js',
     [
       'expo-splash-screen',
       {

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { AppFrame } from './components/AppFrame';
 import { LockGate } from './components/lock/LockGate';
 import { OverlayHost } from './components/OverlayHost';
+import { useLayoutDirection } from './hooks/useLayoutDirection';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Device } from './ports/device';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
@@ -28,9 +29,11 @@ export function createRuntime(device: Device): Runtime {
 
 function ReadyApp({ services, children }: { services: Services; children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  const direction = useLayoutDirection(services);
   const theme = useStore(services.settings, (settings) => settings.theme);
 
   useEffect(() => invalidateOnChange(queryClient, services.database), [queryClient, services]);
+  useEffect(() => services.device.system.applyTheme(theme), [services, theme]);
 
   useEffect(() => {
     const timer = setTimeout(services.startBackgroundWork, BACKGROUND_WORK_DELAY_MS);
@@ -40,7 +43,7 @@ function ReadyApp({ services, children }: { services: Services; children: ReactN
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <AppFrame theme={theme}>
+        <AppFrame theme={theme} direction={direction}>
           <LockGate>{children}</LockGate>
         </AppFrame>
       </QueryClientProvider>
@@ -84,7 +87,7 @@ export function AppShell({
           <KeyboardProvider>
             {state.status === 'ready' && <ReadyApp services={state.services}>{children}</ReadyApp>}
             {state.status === 'failed' && (
-              <AppFrame theme="system">
+              <AppFrame theme="system" direction={runtime.device.system.getLayoutDirection()}>
                 <OverlayHost>
                   <RecoveryScreen runtime={runtime} error={state.error} />
                 </OverlayHost>

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { SimulatedPermissions } from './permissions';
-import type { ListenOptions, SpeechPort } from '../../src/ports/capture';
+import type { ListenOptions, Recognizer, SpeechPort } from '../../src/ports/capture';
 
 /** A recogniser that hears whatever the device panel or a test gives it. */
 export class SimulatedSpeech implements SpeechPort {
@@ -19,8 +19,8 @@ export class SimulatedSpeech implements SpeechPort {
     this.listener = null;
   }
 
-  async canRecognizeOnDevice(): Promise<boolean> {
-    return this.store.getState().hasOnDeviceModel;
+  async chooseRecognizer(languageTag: string): Promise<Recognizer> {
+    return { languageTag, isOnDevice: this.store.getState().hasOnDeviceModel };
   }
 
   async requestPermission(): Promise<boolean> {

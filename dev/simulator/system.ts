@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Direction } from '../../src/model/languages';
 import type { AppActivity, SystemPort } from '../../src/ports/system';
 
 export class SimulatedSystem {
@@ -7,6 +8,9 @@ export class SimulatedSystem {
     activity: 'active' as AppActivity,
     clipboardText: '',
     sharedText: '',
+    direction: 'ltr' as Direction,
+    /** In the browser, null means the browser's own language. */
+    languageTag: null as string | null,
     isOnline: true,
     isScreenPrivate: false,
   }));
@@ -25,12 +29,16 @@ export class SimulatedSystem {
       listener(this.store.getState().isOnline);
       return this.store.subscribe(({ isOnline }) => listener(isOnline));
     },
+    getLayoutDirection: () => this.store.getState().direction,
+    setLayoutDirection: async (direction) => this.store.setState({ direction }),
     onBackPress: () => () => {},
     copyText: async (clipboardText) => this.store.setState({ clipboardText }),
     shareText: async (sharedText) => this.store.setState({ sharedText }),
     setScreenPrivacy: async (isScreenPrivate) => this.store.setState({ isScreenPrivate }),
     playHaptic: () => {},
     hideSplash: () => {},
+    exitApp: () => {},
+    applyTheme: () => {},
     dragActivationDistance: 1,
   };
 

@@ -40,7 +40,7 @@ export function createBrowserDevice(platform: PhonePlatform): {
       files: browserFiles,
       output: browserOutput,
       scanner: createBrowserScanner(simulator.permissions),
-      system: createBrowserSystem(device.system),
+      system: createBrowserSystem(simulator.system),
     },
   };
 }

@@ -2,6 +2,7 @@ import './page.css';
 
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { createBrowserDevice } from './browserDevice';
@@ -46,20 +47,23 @@ simulator.android.onWidgetAdded = async (widgetId) => {
 };
 
 function Preview(): ReactNode {
+  const direction = useStore(simulator.system.store, (state) => state.direction);
   const setupWidgetId = useStore(simulator.android.store, (state) => state.setupWidgetId);
   return (
     <>
       <main className="phone">
-        {setupWidgetId === null ? (
-          <App runtime={runtime} />
-        ) : (
-          <AppShell runtime={runtime}>
-            <WidgetSetupScreen
-              widgetId={setupWidgetId}
-              onFinish={() => simulator.android.store.setState({ setupWidgetId: null })}
-            />
-          </AppShell>
-        )}
+        <View {...{ dir: direction }} style={{ flex: 1 }}>
+          {setupWidgetId === null ? (
+            <App runtime={runtime} />
+          ) : (
+            <AppShell runtime={runtime}>
+              <WidgetSetupScreen
+                widgetId={setupWidgetId}
+                onFinish={() => simulator.android.store.setState({ setupWidgetId: null })}
+              />
+            </AppShell>
+          )}
+        </View>
       </main>
       <DevicePanel simulator={simulator} />
     </>

@@ -24,6 +24,11 @@ body {
 /* These make the browser's controls behave as a phone's do. */
 .phone textarea {
   field-sizing: content;
+  unicode-bidi: plaintext;
+}
+.phone :placeholder-shown {
+  direction: inherit;
+  unicode-bidi: normal;
 }
 .phone textarea,
 .phone input {

@@ -5,18 +5,20 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from './CrashBoundary';
+import type { Direction } from '../model/languages';
 import type { Settings } from '../model/settings';
-import { PaletteContext } from '../store/contexts';
+import { DirectionContext, PaletteContext } from '../store/contexts';
 import { layout } from '../theme/layout';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../theme/palette';
 
 interface AppFrameProps {
   theme: Settings['theme'];
+  direction: Direction;
   children: ReactNode;
 }
 
 /** The themed window. It shrinks above the keyboard, so no screen or sheet has to. */
-export function AppFrame({ theme, children }: AppFrameProps): ReactNode {
+export function AppFrame({ theme, direction, children }: AppFrameProps): ReactNode {
   const systemScheme = useColorScheme();
   const insets = useSafeAreaInsets();
   const palette =
@@ -32,7 +34,9 @@ export function AppFrame({ theme, children }: AppFrameProps): ReactNode {
         style={[layout.fill, { backgroundColor: palette.page }]}
       >
         <View style={layout.fill}>
-          <CrashBoundary>{children}</CrashBoundary>
+          <DirectionContext value={direction}>
+            <CrashBoundary>{children}</CrashBoundary>
+          </DirectionContext>
         </View>
       </KeyboardAvoidingView>
     </PaletteContext>

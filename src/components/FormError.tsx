@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from './AppText';
+import { LiveText } from './LiveText';
 
 export function FormError({ message }: { message: string | undefined }): ReactNode {
-  return message ? (
-    <AppText role="alert" aria-live="assertive" variant="help" tone="danger">
-      {message}
-    </AppText>
-  ) : null;
+  return message ? <LiveText role="alert" variant="help" tone="danger" text={message} /> : null;
 }

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { DayCell } from './DayCell';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { buildMonthWeeks, type DayRange, toDayKey } from '../model/days';
 import { layout } from '../theme/layout';
@@ -40,9 +41,12 @@ export function MonthGrid({
   return (
     <View style={styles.grid}>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="title" style={layout.fill}>
-          {dates.formatAs('month', month)}
-        </AppText>
+        <LiveText
+          role="heading"
+          variant="title"
+          style={layout.fill}
+          text={dates.formatAs('month', month)}
+        />
         <IconButton
           icon="previous"
           label={t('date.previousMonth')}

@@ -35,6 +35,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import Languages from 'lucide-react-native/icons/languages';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
@@ -113,11 +115,13 @@ export const ICONS = {
   grammar: SpellCheck,
   grid: LayoutGrid,
   grip: GripVertical,
+  hideKeyboard: KeyboardOff,
   history: History,
   image: Image,
   info: Info,
   key: KeyRound,
   label: Tag,
+  language: Languages,
   link: Link,
   list: Rows3,
   lock: Lock,

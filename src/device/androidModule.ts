@@ -1,8 +1,10 @@
 import { requireNativeModule } from 'expo';
 
 import type { AndroidSystemPort } from '../ports/android';
+import type { Shortcut } from '../ports/links';
 
 export interface AndroidModule extends AndroidSystemPort {
+  setShortcuts(shortcuts: Shortcut[]): Promise<void>;
   /** The grant lasts until the phone restarts, so repeat it before each drawing. */
   grantWidgetImagesToLauncher(): Promise<void>;
 }

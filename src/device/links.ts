@@ -3,14 +3,16 @@ import * as QuickActions from 'expo-quick-actions';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { loadAndroidModule } from './androidModule';
 import type { LinkPort } from '../ports/links';
 
-const SHARE_URL_PREFIX = 'tickfold://expo-sharing';
-
-// The library never clears its own value, and Android can recreate the activity in this process.
+// The library never clears its own value.
 let launchShortcut = QuickActions.initial;
 
+/** Only Android receives shared text. On iOS these calls throw. */
 function takeSharedText(): string {
+  if (Platform.OS !== 'android') return '';
+
   const text = getSharedPayloads()
     .map((payload) => payload.value)
     .join('\n');
@@ -20,25 +22,31 @@ function takeSharedText(): string {
 
 export const links: LinkPort = {
   onIntent(listener) {
-    function deliverUrl(url: string | null): void {
-      if (url === null) return;
-      const isShare = Platform.OS === 'android' && url.startsWith(SHARE_URL_PREFIX);
-      listener(isShare ? { type: 'sharedText', text: takeSharedText() } : { type: 'link', url });
+    function deliverIntent(url: string | null): void {
+      Linking.clearInitialURL();
+      const text = takeSharedText();
+      if (text !== '') listener({ type: 'sharedText', text });
+      else if (url !== null) listener({ type: 'link', url });
     }
 
-    void Linking.getInitialURL().then(deliverUrl);
-    deliverUrl(launchShortcut?.id ?? null);
+    // Unlike getInitialURL, this also has a link that arrived while JavaScript was still loading.
+    deliverIntent(launchShortcut?.id ?? Linking.getLinkingURL());
     launchShortcut = undefined;
 
     const subscriptions = [
-      Linking.addEventListener('url', ({ url }) => deliverUrl(url)),
-      QuickActions.addListener(({ id }) => deliverUrl(id)),
+      Linking.addEventListener('url', ({ url }) => deliverIntent(url)),
+      QuickActions.addListener(({ id }) => deliverIntent(id)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 
-  setShortcuts: (shortcuts) =>
-    QuickActions.setItems(shortcuts.map(({ url, title, icon }) => ({ id: url, title, icon }))),
+  setShortcuts(shortcuts) {
+    // On Android the library loses a shortcut that is chosen while only the widget is running.
+    if (Platform.OS === 'android') return loadAndroidModule().setShortcuts(shortcuts);
+    return QuickActions.setItems(
+      shortcuts.map(({ url, title, icon }) => ({ id: url, title, icon })),
+    );
+  },
 
   async openWebAddress(url) {
     await Linking.openURL(url);

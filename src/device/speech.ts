@@ -2,22 +2,33 @@ import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import { matchLanguageTag } from '../model/languages';
 import type { SpeechPort } from '../ports/capture';
 
 /** Before Android 13 there is no continuous mode, and on-device recognition is only a hint. */
 const IS_BEFORE_ANDROID_13 = Platform.OS === 'android' && Platform.Version < 33;
 
 export const speech: SpeechPort = {
-  async canRecognizeOnDevice(languageTag) {
-    if (IS_BEFORE_ANDROID_13 || !recognizer.supportsOnDeviceRecognition()) return false;
-    // iOS answers only for the phone's own language, and silently uses its servers for any other.
-    if (Platform.OS === 'ios') return languageTag === getLocales()[0].languageTag;
-
+  async chooseRecognizer(preferredTag) {
     // The call rejects on a phone whose recogniser cannot list its languages.
-    return recognizer.getSupportedLocales({}).then(
-      ({ installedLocales }) => installedLocales.includes(languageTag),
-      () => false,
-    );
+    const { locales, installedLocales } = await recognizer
+      .getSupportedLocales({})
+      .catch(() => ({ locales: [], installedLocales: [] }));
+    const canRunOnDevice = !IS_BEFORE_ANDROID_13 && recognizer.supportsOnDeviceRecognition();
+    const installedTag = canRunOnDevice
+      ? matchLanguageTag(preferredTag, installedLocales)
+      : undefined;
+    if (!installedTag)
+      return {
+        languageTag: matchLanguageTag(preferredTag, locales) ?? preferredTag,
+        isOnDevice: false,
+      };
+
+    // iOS vouches only for the phone's own language, and silently uses its servers for any other.
+    return {
+      languageTag: installedTag,
+      isOnDevice: Platform.OS !== 'ios' || installedTag === getLocales()[0].languageTag,
+    };
   },
 
   async requestPermission(isOnDevice) {

@@ -1,8 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { AppState, BackHandler, Share } from 'react-native';
+import { Appearance, AppState, BackHandler, Share } from 'react-native';
 
+import { getLayoutDirection, setLayoutDirection } from './layoutDirection';
 import { onConnectionChange } from './network';
 import { getRegionalSettings } from './regionalSettings';
 import { setScreenPrivacy } from './screenPrivacy';
@@ -13,6 +14,10 @@ export const system: SystemPort = {
   hideSplash,
   setScreenPrivacy,
   onConnectionChange,
+  getLayoutDirection,
+  setLayoutDirection,
+  exitApp: () => BackHandler.exitApp(),
+  applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   dragActivationDistance: 12,
 
   onActivityChange(listener) {

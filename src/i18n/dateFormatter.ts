@@ -8,6 +8,9 @@ import type { RegionalSettings } from '../ports/system';
 
 type Instant = Date | number;
 
+/** Some regions default to another calendar or other digits, which the month grid does not use. */
+const MONTH_GRID_CONVENTIONS = { calendar: 'gregory', numberingSystem: 'latn' };
+
 const FORMAT_OPTIONS = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -43,7 +46,8 @@ export class DateFormatter {
     // A format keeps the time zone that it was created in, so the key includes the current offset.
     const key = `${this.locale}/${style}/${new Date().getTimezoneOffset()}`;
     const format =
-      formatCache.get(key) ?? new Intl.DateTimeFormat(this.locale, FORMAT_OPTIONS[style]);
+      formatCache.get(key) ??
+      new Intl.DateTimeFormat(this.locale, { ...FORMAT_OPTIONS[style], ...MONTH_GRID_CONVENTIONS });
     formatCache.set(key, format);
     return format.format(instant);
   }

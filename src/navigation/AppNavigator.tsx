@@ -1,7 +1,8 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useContext, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { DrawerMenu } from './DrawerMenu';
@@ -19,6 +20,7 @@ import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
+import { DirectionContext } from '../store/contexts';
 import { size } from '../theme/tokens';
 
 const MAX_DRAWER_WIDTH = 304;
@@ -27,6 +29,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const Drawer = createDrawerNavigator<Record<DrawerRoute, undefined>>();
 
 function DrawerScreens(): ReactNode {
+  const { t } = useTranslation();
   const palette = usePalette();
   const width = Math.min(MAX_DRAWER_WIDTH, useSafeAreaFrame().width - size.touchTarget);
 
@@ -38,6 +41,7 @@ function DrawerScreens(): ReactNode {
         drawerType: 'front',
         drawerStyle: { width },
         overlayColor: palette.scrim,
+        overlayAccessibilityLabel: t('common.close'),
       }}
     >
       <Drawer.Screen name="Home" component={HomeScreen} />
@@ -50,6 +54,7 @@ function DrawerScreens(): ReactNode {
 
 export function AppNavigator(): ReactNode {
   const palette = usePalette();
+  const direction = useContext(DirectionContext);
   const { isAppLocked } = useLockState();
   const [isReady, setReady] = useState(false);
   const theme = useMemo(() => {
@@ -60,6 +65,7 @@ export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer
       theme={theme}
+      direction={direction}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >

@@ -15,7 +15,10 @@ export interface CalendarPort {
     fields: EventFields,
     alertMinutesBefore: number | null,
   ): Promise<string>;
-  updateEvent(eventId: string, patch: Partial<EventFields>): Promise<string>;
+  updateEvent(
+    eventId: string,
+    patch: Partial<EventFields & { alertMinutesBefore: number }>,
+  ): Promise<string>;
   /** Where a move has to delete the event first, it hands `saveSnapshot` a copy before it does. */
   moveEvent(
     eventId: string,

@@ -7,9 +7,12 @@ export interface ScannerPort {
   decodeImage(uri: string): Promise<string | null>;
 }
 
-export interface ListenOptions {
+export interface Recognizer {
   languageTag: string;
   isOnDevice: boolean;
+}
+
+export interface ListenOptions extends Recognizer {
   /** An interim result replaces the previous one, and a final result ends the phrase. */
   onResult: (text: string, isFinal: boolean) => void;
   /** Always the last call. `errorCode` is a Web Speech error code. */
@@ -17,7 +20,8 @@ export interface ListenOptions {
 }
 
 export interface SpeechPort {
-  canRecognizeOnDevice(languageTag: string): Promise<boolean>;
+  /** Prefers an on-device recogniser, and the nearest language that the phone supports. */
+  chooseRecognizer(preferredTag: string): Promise<Recognizer>;
   requestPermission(isOnDevice: boolean): Promise<boolean>;
   /** Returns a function that stops listening, with no further callbacks. */
   startListening(options: ListenOptions): () => void;

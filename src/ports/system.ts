@@ -1,3 +1,6 @@
+import type { Direction } from '../model/languages';
+import type { Settings } from '../model/settings';
+
 export type Unsubscribe = () => void;
 
 /** `inactive` is iOS's state under the app switcher or a system prompt. */
@@ -14,6 +17,9 @@ export interface RegionalSettings {
 /** Small operating-system services. */
 export interface SystemPort {
   getRegionalSettings(): RegionalSettings;
+  getLayoutDirection(): Direction;
+  /** On a phone, a change of direction reloads the app. */
+  setLayoutDirection(direction: Direction): Promise<void>;
   onActivityChange(listener: (activity: AppActivity) => void): Unsubscribe;
   /** Calls the listener with the current state first. */
   onConnectionChange(listener: (isOnline: boolean) => void): Unsubscribe;
@@ -25,6 +31,9 @@ export interface SystemPort {
   setScreenPrivacy(isPrivate: boolean): Promise<void>;
   playHaptic(): void;
   hideSplash(): void;
+  exitApp(): void;
+  /** Themes what the system draws for the app, such as the keyboard and pickers. */
+  applyTheme(theme: Settings['theme']): void;
   /** Pointer travel, in dp, before a checklist drag takes over from scrolling. */
   dragActivationDistance: number;
 }

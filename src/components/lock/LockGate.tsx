@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -27,11 +27,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     [device, isProtected],
   );
 
-  // Back must not act on the hidden screens.
-  useBackPress(
-    isAppLocked,
-    useCallback(() => Keyboard.dismiss(), []),
-  );
+  // Neither the keyboard nor Back may act on the hidden screens.
+  useEffect(() => {
+    if (isProtected && isAway) Keyboard.dismiss();
+  }, [isProtected, isAway]);
+  useBackPress(isAppLocked, device.system.exitApp);
 
   return (
     <>
@@ -43,9 +43,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
       </InertView>
       {isAppLocked && (
         <View style={StyleSheet.absoluteFill}>
-          <Screen>
-            <UnlockForm title={t('lock.appLocked')} />
-          </Screen>
+          <Screen>{!isAway && <UnlockForm title={t('lock.appLocked')} />}</Screen>
         </View>
       )}
     </>

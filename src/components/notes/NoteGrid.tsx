@@ -3,6 +3,7 @@ import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'reac
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { GridCell } from './GridCell';
 import { NoteTile } from './NoteTile';
 import { SectionHeading } from './SectionHeading';
 import type { GridEntry } from '../../model/sections';
@@ -68,6 +69,7 @@ export const NoteGrid = memo(function NoteGrid({
         itemLayout.span = entry.type === 'heading' ? columnCount : 1;
       }}
       renderItem={renderEntry}
+      CellRendererComponent={GridCell}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}

@@ -28,7 +28,7 @@ export function NotePreview({ preview }: { preview: Preview }): ReactNode {
   if (preview.type === 'text') {
     return (
       preview.text !== '' && (
-        <AppText variant="detail" numberOfLines={MAX_LINE_COUNT}>
+        <AppText variant="detail" numberOfLines={MAX_LINE_COUNT} alignedBy={preview.text}>
           {preview.text}
         </AppText>
       )

@@ -53,12 +53,16 @@ export const NoteTile = memo(function NoteTile({
       onLongPress={onLongPress && (() => onLongPress(note))}
     >
       {!isBlank(note.title) && (
-        <AppText variant="title" numberOfLines={3}>
+        <AppText variant="title" numberOfLines={3} alignedBy={note.title}>
           {highlights ? <HighlightedText segments={highlights.title} /> : note.title}
         </AppText>
       )}
       {highlights?.snippet ? (
-        <AppText variant="detail" numberOfLines={4}>
+        <AppText
+          variant="detail"
+          numberOfLines={4}
+          alignedBy={highlights.snippet.map(({ text }) => text).join('')}
+        >
           <HighlightedText segments={highlights.snippet} />
         </AppText>
       ) : (

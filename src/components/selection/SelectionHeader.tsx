@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '../../theme/layout';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { LiveText } from '../LiveText';
 
 interface SelectionHeaderProps {
   selectedCount: number;
@@ -23,9 +23,11 @@ export function SelectionHeader({
   return (
     <View style={layout.topBar}>
       <IconButton icon="close" label={t('selection.clear')} onPress={onClear} />
-      <AppText aria-live="polite" variant="screenTitle" style={layout.fill}>
-        {t('selection.count', { count: selectedCount })}
-      </AppText>
+      <LiveText
+        variant="screenTitle"
+        style={layout.fill}
+        text={t('selection.count', { count: selectedCount })}
+      />
       <Button variant="plain" label={t('selection.selectAll')} onPress={onSelectAll} />
     </View>
   );

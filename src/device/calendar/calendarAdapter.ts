@@ -30,6 +30,18 @@ const ALERT_METHOD = 'alert' as ExpoCalendar.AlarmMethod;
 /** Without this, iOS changes only the first occurrence of an event that the user made repeat. */
 const WHOLE_SERIES = { futureEvents: true };
 
+function addAlert(
+  alarms: ExpoCalendar.Alarm[],
+  minutesBefore: number | null,
+): ExpoCalendar.Alarm[] {
+  if (minutesBefore === null) return alarms;
+  const relativeOffset = 0 - minutesBefore;
+  return [
+    ...alarms.filter((alarm) => alarm.relativeOffset !== relativeOffset),
+    { relativeOffset, method: ALERT_METHOD },
+  ];
+}
+
 export function createCalendarAdapter(
   module: CalendarModule,
   platform: PhonePlatform,
@@ -81,10 +93,7 @@ export function createCalendarAdapter(
     },
 
     createEvent(calendarId, { title, description, date }, alertMinutesBefore) {
-      const alarms =
-        alertMinutesBefore === null
-          ? []
-          : [{ relativeOffset: 0 - alertMinutesBefore, method: ALERT_METHOD }];
+      const alarms = addAlert([], alertMinutesBefore);
       return module.createEventAsync(calendarId, {
         title,
         notes: description,
@@ -93,12 +102,13 @@ export function createCalendarAdapter(
       });
     },
 
-    async updateEvent(eventId, { title, description, date }) {
+    async updateEvent(eventId, { title, description, date, alertMinutesBefore = null }) {
       const current = getPreservedDetails(await module.getEventAsync(eventId), platform);
       const details = {
         ...current,
         title: title ?? current.title,
         notes: description ?? current.notes,
+        alarms: addAlert(current.alarms ?? [], alertMinutesBefore),
         ...(date && encodeDate(date, platform)),
       };
       return module.updateEventAsync(eventId, details, WHOLE_SERIES);

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useEditor, useEditorState } from './editorContext';
 import { MoreSheet } from './sheets/MoreSheet';
@@ -30,12 +32,21 @@ function SaveIndicator(): ReactNode {
 export function EditorHeader(): ReactNode {
   const { t } = useTranslation();
   const { session } = useEditor();
+  // The iPhone keyboard has no key that hides it.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const canUndo = useEditorState((state) => state.history.past.length > 0);
   const canRedo = useEditorState((state) => state.history.future.length > 0);
 
   return (
     <ScreenHeader leading="back">
       <SaveIndicator />
+      {Platform.OS === 'ios' && isKeyboardVisible && (
+        <IconButton
+          icon="hideKeyboard"
+          label={t('common.done')}
+          onPress={() => Keyboard.dismiss()}
+        />
+      )}
       <IconButton
         icon="undo"
         label={t('common.undo')}

@@ -60,7 +60,7 @@ export function NoteEditor({
   const [editor] = useState(() => createEditor(session, !startsDictation));
 
   useEffect(() => {
-    if (startsDictation && editor.session.isNewNote)
+    if (startsDictation && isDraftEmpty(editor.session.draft))
       openOverlay(<DictationSheet editor={editor} />);
   }, [editor, startsDictation]);
   return (

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSearchResults } from './useSearchResults';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LiveText } from '../../components/LiveText';
 import { NoteGrid } from '../../components/notes/NoteGrid';
 import type { SearchCriteria } from '../../db/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -35,9 +35,12 @@ export function SearchResultList({ criteria, onClearFilter }: SearchResultListPr
 
   return (
     <>
-      <AppText aria-live="polite" variant="section" tone="quiet" style={styles.count}>
-        {t('search.resultCount', { count: matchCount })}
-      </AppText>
+      <LiveText
+        variant="section"
+        tone="quiet"
+        style={styles.count}
+        text={t('search.resultCount', { count: matchCount })}
+      />
       <NoteGrid
         listKey={JSON.stringify(criteria)}
         viewMode="list"

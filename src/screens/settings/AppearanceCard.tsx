@@ -5,7 +5,9 @@ import { useStore } from 'zustand';
 
 import { SettingsCard } from './SettingsCard';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { SelectRow } from '../../components/SelectRow';
 import { useServices } from '../../hooks/useServices';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../model/languages';
 import { SORT_ORDERS, THEME_MODES, VIEW_MODES } from '../../model/settings';
 import { layout } from '../../theme/layout';
 
@@ -39,6 +41,16 @@ export function AppearanceCard(): ReactNode {
           onChange={(sort) => changeSettings({ sort })}
         />
       </View>
+      <SelectRow
+        icon="language"
+        title={t('settings.language')}
+        choices={[
+          { value: null, label: t('settings.systemLanguage') },
+          ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+        ]}
+        selected={settings.language}
+        onSelect={(language) => changeSettings({ language })}
+      />
     </SettingsCard>
   );
 }

@@ -38,6 +38,20 @@ export class AppPage {
     await this.page.mouse.up();
   }
 
+  /** Waits until the app shows a control and the page has not changed for a moment. */
+  async waitUntilSettled() {
+    await this.page.getByRole('button').first().waitFor();
+    let previousHtml;
+    for (
+      let html = await this.page.content();
+      html !== previousHtml;
+      html = await this.page.content()
+    ) {
+      previousHtml = html;
+      await this.page.waitForTimeout(150);
+    }
+  }
+
   async leaveAndReturn() {
     await this.page.evaluate(() => simulator.system.leaveAndReturn());
   }

@@ -1,3 +1,4 @@
+import { getRowItemId } from './rowKeys';
 import { RowLayout } from '../../../model/rowLayout';
 import { size } from '../../../theme/tokens';
 
@@ -28,8 +29,8 @@ export class ListViewport {
   }
 
   /** Returns the nearest scroll offset that shows the row, or null if no scroll is needed. */
-  getRevealOffset(rowKeys: readonly string[], rowKey: string): number | null {
-    const index = rowKeys.indexOf(rowKey);
+  getRevealOffset(rowKeys: readonly string[], itemId: string): number | null {
+    const index = rowKeys.findIndex((rowKey) => getRowItemId(rowKey) === itemId);
     if (index < 0 || this.height === 0) return null;
 
     const row = this.rowLayout.getMetrics(rowKeys, index);

@@ -7,6 +7,7 @@ import { createPhraseInserter } from './phraseInserter';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { LiveText } from '../../../components/LiveText';
 import { PermissionNotice } from '../../../components/PermissionNotice';
 import { Sheet } from '../../../components/Sheet';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
@@ -56,9 +57,7 @@ export function DictationSheet({ editor }: { editor: Editor }): ReactNode {
           >
             <Icon name="dictate" size={28} tone={isListening ? 'onAccent' : 'quiet'} />
           </View>
-          <AppText aria-live="polite" variant="title" style={layout.centerText}>
-            {t(`dictation.${status}`)}
-          </AppText>
+          <LiveText variant="title" style={layout.centerText} text={t(`dictation.${status}`)} />
           {isListening && (
             <AppText variant="help" tone="quiet" style={layout.centerText}>
               {t(isOnDevice ? 'dictation.onDevice' : 'dictation.onServer')}

@@ -32,11 +32,15 @@ export function NoteImage({
           style={[styles.page, { backgroundColor: getNoteColor(LIGHT_PALETTE, colorId) }]}
           onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
         >
-          {!isBlank(title) && <AppText variant="display">{title}</AppText>}
+          {!isBlank(title) && (
+            <AppText variant="display" alignedBy={title}>
+              {title}
+            </AppText>
+          )}
           {content.type === 'text' ? (
             <View>
               {content.body.split('\n').map((line, index) => (
-                <AppText key={index} variant="body">
+                <AppText key={index} alignedBy={line} variant="body">
                   {line || ' '}
                 </AppText>
               ))}

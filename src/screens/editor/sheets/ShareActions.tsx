@@ -35,7 +35,9 @@ export function ShareActions({
         icon="share"
         label={t('more.share')}
         disabled={disabled}
-        onPress={() => runSystemUi(() => device.system.shareText(formatDraft(session.draft)))}
+        onPress={() =>
+          runSystemUi(() => device.system.shareText(formatDraft(session.draft)), 'handOff')
+        }
       />
       <SheetAction
         icon="export"
