@@ -7,7 +7,7 @@ export const CHROMIUM_ARGUMENTS = [
   '--disable-sync',
 ];
 
-export function findExecutable(...names: string[]): string | undefined {
+function findExecutable(...names: string[]): string | undefined {
   return names.map((name) => which.sync(name, { nothrow: true })).find((path) => path !== null);
 }
 

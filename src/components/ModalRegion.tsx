@@ -25,7 +25,8 @@ export function ModalRegion({ title, role, style, children }: ModalRegionProps):
       onAccessibilityEscape={close}
       style={[StyleSheet.absoluteFill, style]}
     >
-      <Scrim />
+      {/* A stray tap beside a dialog must not discard what was typed in it. */}
+      <Scrim closesOnPress={role === 'dialog'} />
       {children}
     </View>
   );

@@ -7,8 +7,8 @@ import { usePalette } from '../hooks/usePalette';
 import { layout } from '../theme/layout';
 import { MOTION_DURATION_MS } from '../theme/tokens';
 
-/** Dims the screen behind an overlay, and closes the overlay when pressed. */
-export function Scrim(): ReactNode {
+/** Dims the screen behind an overlay. */
+export function Scrim({ closesOnPress }: { closesOnPress: boolean }): ReactNode {
   const palette = usePalette();
   const { isClosing, close } = useOverlay();
   const opacity = useSharedValue(0);
@@ -23,7 +23,7 @@ export function Scrim(): ReactNode {
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }, fadeStyle]}
     >
-      <Pressable tabIndex={-1} onPress={close} style={layout.fill} />
+      {closesOnPress && <Pressable tabIndex={-1} onPress={close} style={layout.fill} />}
     </Animated.View>
   );
 }

@@ -34,5 +34,5 @@ export function SelectRow<Value>({
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '56%' },
 });

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { millisecondsInHour } from 'date-fns/constants';
 import { useCallback, useMemo } from 'react';
 
 import { useServices } from './useServices';
@@ -34,7 +33,7 @@ export function useNoteList(query: ListQuery): NoteList {
     placeholderData: keepPreviousData,
     // A covered list reloads when it is shown again, not on every autosave, and keeps its pages.
     subscribed: useIsFocused(),
-    gcTime: millisecondsInHour,
+    gcTime: Infinity,
   });
 
   const notes = useMemo(() => data?.pages.flatMap((page) => page.notes), [data]);

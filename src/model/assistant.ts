@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const AI_ACTIONS = ['improve', 'shorten', 'fixGrammar', 'checklist', 'custom'] as const;
+const AI_ACTIONS = ['improve', 'shorten', 'fixGrammar', 'checklist', 'custom'] as const;
 export const MAX_AI_TEXT_LENGTH = 8_000;
 export const MAX_AI_PROMPT_LENGTH = 500;
 export const DAILY_AI_REQUEST_LIMIT = 50;

@@ -27,7 +27,7 @@ export function hasSameText(
 }
 
 /** The id depends only on the note and its text, so making the same copy twice yields one note. */
-export function deriveCopyId({ id, textRevision }: VersionedNote): string {
+function deriveCopyId({ id, textRevision }: VersionedNote): string {
   return createNameBasedId(`${id}/${textRevision}`, COPY_ID_NAMESPACE);
 }
 

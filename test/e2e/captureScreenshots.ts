@@ -19,6 +19,7 @@ async function applyVariant(
   { colorScheme = 'light', languageTag = null, viewport = PHONE_OPTIONS.viewport },
 ) {
   await page.emulateMedia({ colorScheme });
+  await app.waitUntilSettled();
   await page.setViewportSize(viewport);
   await app.setSimulatorState('system', { languageTag, activity: 'inactive' });
   await app.setSimulatorState('system', { activity: 'active' });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AssistantSheet } from './assistant/AssistantSheet';
 import { DictationSheet } from './dictation/DictationSheet';
@@ -15,10 +16,13 @@ import { getNextOccurrence } from '../../model/reminders';
 import { openOverlay } from '../../store/overlays';
 import { space } from '../../theme/tokens';
 
+const ALL_TOOLS_WIDTH = 360;
+
 export function EditorToolbar(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { connection, database } = useServices();
+  const isScrolling = useSafeAreaFrame().width < ALL_TOOLS_WIDTH;
   const editor = useEditor();
   const { session } = editor;
   const attributes = useEditorState((state) => state.attributes);
@@ -32,7 +36,7 @@ export function EditorToolbar(): ReactNode {
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={[styles.bar, { borderColor: palette.subtleFill }]}
-      contentContainerStyle={styles.tools}
+      contentContainerStyle={[styles.tools, isScrolling && styles.scrollingTools]}
     >
       <IconButton
         icon="color"
@@ -82,6 +86,8 @@ export function EditorToolbar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Cuts an icon in half at the edge, which shows that there are more.
+  scrollingTools: { gap: 5 },
   bar: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1 },
   tools: {
     flexGrow: 1,
