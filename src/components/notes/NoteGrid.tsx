@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { memo, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { GridCell } from './GridCell';
 import { NoteTile } from './NoteTile';
@@ -9,8 +8,10 @@ import { SectionHeading } from './SectionHeading';
 import type { GridEntry } from '../../model/sections';
 import type { Settings } from '../../model/settings';
 import type { NoteSummary } from '../../model/summary';
+import { layout } from '../../theme/layout';
 import { size, space } from '../../theme/tokens';
 
+const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 220;
 // A note that moves to the top should come into view, not push the scroll position down.
 const SCROLL_ANCHORING = { disabled: true };
@@ -37,8 +38,8 @@ export const NoteGrid = memo(function NoteGrid({
   onEndReached,
 }: NoteGridProps): ReactNode {
   const listRef = useRef<FlashListRef<GridEntry>>(null);
-  const { width } = useSafeAreaFrame();
-  const columnCount = viewMode === 'list' ? 1 : Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
+  const [gridColumnCount, setGridColumnCount] = useState(MIN_COLUMN_COUNT);
+  const columnCount = viewMode === 'list' ? 1 : gridColumnCount;
 
   useEffect(() => listRef.current?.scrollToTop(), [listKey]);
 
@@ -56,26 +57,35 @@ export const NoteGrid = memo(function NoteGrid({
   }
 
   return (
-    <FlashList
-      key={columnCount}
-      ref={listRef}
-      testID="note-grid"
-      masonry
-      numColumns={columnCount}
-      data={entries}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => (entry.type === 'note' ? entry.note.preview.type : entry.type)}
-      overrideItemLayout={(itemLayout, entry) => {
-        itemLayout.span = entry.type === 'heading' ? columnCount : 1;
-      }}
-      renderItem={renderEntry}
-      CellRendererComponent={GridCell}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1.5}
-      contentContainerStyle={styles.content}
-    />
+    <View
+      style={layout.fill}
+      onLayout={({ nativeEvent }) =>
+        setGridColumnCount(
+          Math.max(MIN_COLUMN_COUNT, Math.floor(nativeEvent.layout.width / MIN_COLUMN_WIDTH)),
+        )
+      }
+    >
+      <FlashList
+        key={columnCount}
+        ref={listRef}
+        testID="note-grid"
+        masonry
+        numColumns={columnCount}
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => (entry.type === 'note' ? entry.note.preview.type : entry.type)}
+        overrideItemLayout={(itemLayout, entry) => {
+          itemLayout.span = entry.type === 'heading' ? columnCount : 1;
+        }}
+        renderItem={renderEntry}
+        CellRendererComponent={GridCell}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1.5}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 });
 

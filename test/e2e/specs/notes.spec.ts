@@ -1,4 +1,5 @@
 import { expect, test } from '../fixtures';
+import { DESKTOP_OPTIONS } from '../fixtures/browser';
 
 test('acceptance 1: a fresh install shows the empty state, and New note opens the editor', async ({
   app,
@@ -109,6 +110,24 @@ test('the dark theme is remembered', async ({ app, home }) => {
   await app.launchApp();
   await expect(app.getText('No notes yet')).toHaveCSS('color', 'rgb(249, 250, 251)');
 });
+
+for (const [name, options, expectedCount] of [
+  ['the desktop’s phone frame', DESKTOP_OPTIONS, 2],
+  ['a tablet', { viewport: { width: 820, height: 1180 } }, 3],
+]) {
+  test.describe(`in ${name}`, () => {
+    test.use(options);
+
+    test(`the grid has ${expectedCount} columns`, async ({ app, home }) => {
+      await app.launchApp('?sample=20');
+      const countColumns = () =>
+        home.tiles.evaluateAll(
+          (tiles) => new Set(tiles.map((tile) => tile.getBoundingClientRect().x)).size,
+        );
+      await expect.poll(countColumns).toBe(expectedCount);
+    });
+  });
+}
 
 test.describe('Trash', () => {
   test.beforeEach(async ({ app, home, editor }) => {
