@@ -2,9 +2,13 @@ import { endOfDay } from 'date-fns/endOfDay';
 
 import { buildFilterConditions, type Condition, joinConditions } from './conditions';
 import { IN_JSON_ARRAY, type Reader } from './database';
-import { selectNoteIds } from './noteReads';
+import { selectNotes, selectSummaries } from './noteReads';
 import { parseDayKey } from '../model/days';
 import type { SearchFilter } from '../model/filters';
+import type { Note } from '../model/note';
+import type { NoteSummary } from '../model/summary';
+
+const DISPLAY_ORDER = 'ORDER BY pinned DESC, edited_at DESC, notes.rowid';
 
 export interface SearchCriteria {
   /** Folded words, all of which must occur. */
@@ -23,13 +27,16 @@ function buildTextCondition([firstTerm = '', ...otherTerms]: readonly string[]):
   ];
 }
 
-/** Returns the ids of all matches, in display order. `lockedMatchIds` were matched in memory. */
-export function readMatchingIds(
+/**
+ * Returns all matches in display order, as row ids, which sort and transfer faster than note ids.
+ * `lockedMatchIds` are the locked notes that matched in memory.
+ */
+export async function readMatchingRowIds(
   reader: Reader,
   { terms, filter }: SearchCriteria,
   lockedMatchIds: readonly string[],
   now: number,
-): Promise<string[]> {
+): Promise<number[]> {
   const conditions: Condition[] = [['deleted_at IS NULL'], ...buildFilterConditions(filter)];
 
   if (filter.isPinned) conditions.push(['pinned']);
@@ -53,9 +60,21 @@ export function readMatchingIds(
   }
 
   const [where, ...params] = joinConditions(conditions);
-  return selectNoteIds(
-    reader,
-    `WHERE ${where} ORDER BY pinned DESC, edited_at DESC, id`,
+  const [row] = await reader.query<{ json: string }>(
+    `SELECT json_group_array(row_id) AS json
+     FROM (SELECT rowid AS row_id FROM notes WHERE ${where} ${DISPLAY_ORDER})`,
     ...params,
   );
+  return JSON.parse(row?.json ?? '[]');
+}
+
+export async function readMatches(
+  reader: Reader,
+  rowIds: readonly number[],
+): Promise<{ summaries: NoteSummary[]; notes: Note[] }> {
+  const clauses = `WHERE notes.rowid ${IN_JSON_ARRAY} AND deleted_at IS NULL ${DISPLAY_ORDER}`;
+  return {
+    summaries: await selectSummaries(reader, clauses, JSON.stringify(rowIds)),
+    notes: await selectNotes(reader, clauses, JSON.stringify(rowIds)),
+  };
 }

@@ -3,7 +3,7 @@ import { normalizeText, type TextRange, truncateText } from './text';
 
 const CONTEXT_BEFORE_LENGTH = 30;
 const SNIPPET_LENGTH = 160;
-const SCAN_STEP_LENGTH = 2_000;
+const SCAN_STEP_LENGTH = 500;
 
 /** A character with the marks and Hangul jamo that folding may merge into it. */
 const CLUSTER_PATTERN = /[\s\S][\p{M}\uff9e\uff9f\u1160-\u11ff]*/gu;

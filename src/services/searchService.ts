@@ -1,12 +1,12 @@
 import type { ServiceContext } from './context';
-import { PAGE_SIZE } from '../db/noteLists';
-import { readNotes, readSummaries } from '../db/noteReads';
-import { readMatchingIds, type SearchCriteria } from '../db/search';
-import { indexById } from '../model/collections';
+import { readMatches, readMatchingRowIds, type SearchCriteria } from '../db/search';
 import { getContentText, getPublicContent } from '../model/note';
 import { buildHighlights, type Highlights } from '../model/search';
 import type { NoteSummary } from '../model/summary';
 import { LockedTextIndex } from './lock/lockedTextIndex';
+
+/** Small, because each result reads its whole note to build a snippet. */
+const PAGE_SIZE = 15;
 
 export interface SearchResult {
   note: NoteSummary;
@@ -16,7 +16,7 @@ export interface SearchResult {
 export interface SearchPage {
   results: SearchResult[];
   /** The matches after this page. */
-  remainingIds: string[];
+  remainingRowIds: number[];
 }
 
 export class SearchService {
@@ -32,18 +32,19 @@ export class SearchService {
     const lockedMatchIds = (await this.lockedTexts.getTexts())
       .filter(({ searchText }) => criteria.terms.every((term) => searchText.includes(term)))
       .map(({ id }) => id);
-    const noteIds = await database.read(async (reader) =>
-      signal?.aborted ? [] : readMatchingIds(reader, criteria, lockedMatchIds, database.getTime()),
+    const rowIds = await database.read(async (reader) =>
+      signal?.aborted
+        ? []
+        : readMatchingRowIds(reader, criteria, lockedMatchIds, database.getTime()),
     );
-    return this.loadPage(noteIds, criteria.terms);
+    return this.loadPage(rowIds, criteria.terms);
   }
 
-  async loadPage(noteIds: readonly string[], terms: readonly string[]): Promise<SearchPage> {
-    const pageIds = noteIds.slice(0, PAGE_SIZE);
-    const { summaries, notes } = await this.context.database.read(async (reader) => ({
-      summaries: indexById(await readSummaries(reader, pageIds)),
-      notes: terms.length > 0 ? await readNotes(reader, pageIds) : [],
-    }));
+  async loadPage(rowIds: readonly number[], terms: readonly string[]): Promise<SearchPage> {
+    const pageRowIds = rowIds.slice(0, PAGE_SIZE);
+    const { summaries, notes } = await this.context.database.read((reader) =>
+      readMatches(reader, pageRowIds),
+    );
 
     const textsById = new Map(
       (await this.lockedTexts.getTexts()).map(({ id, text }) => [id, text]),
@@ -53,13 +54,10 @@ export class SearchService {
       if (content) textsById.set(note.id, getContentText(content));
     }
 
-    const results = pageIds.flatMap((noteId) => {
-      const note = summaries.get(noteId);
-      if (!note) return [];
-      return [
-        { note, highlights: buildHighlights(note.title, textsById.get(noteId) ?? '', terms) },
-      ];
-    });
-    return { results, remainingIds: noteIds.slice(PAGE_SIZE) };
+    const results = summaries.map((note) => ({
+      note,
+      highlights: buildHighlights(note.title, textsById.get(note.id) ?? '', terms),
+    }));
+    return { results, remainingRowIds: rowIds.slice(PAGE_SIZE) };
   }
 }

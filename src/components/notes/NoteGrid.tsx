@@ -82,7 +82,7 @@ export const NoteGrid = memo(function NoteGrid({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
-        onEndReachedThreshold={1.5}
+        onEndReachedThreshold={1}
         contentContainerStyle={styles.content}
       />
     </View>

@@ -25,8 +25,9 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
       pageParam.length === 0
         ? search.searchNotes(criteria, signal)
         : search.loadPage(pageParam, criteria.terms),
-    initialPageParam: [] as string[],
-    getNextPageParam: ({ remainingIds }) => (remainingIds.length > 0 ? remainingIds : null),
+    initialPageParam: [] as number[],
+    getNextPageParam: ({ remainingRowIds }) =>
+      remainingRowIds.length > 0 ? remainingRowIds : null,
     // Earlier results stay up during a new search, but not across a lock.
     placeholderData: (previous, query) =>
       query?.queryKey.at(-1) === isUnlocked ? previous : undefined,
@@ -44,7 +45,7 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
 
   return {
     entries,
-    matchCount: (entries?.length ?? 0) + (data?.pages.at(-1)?.remainingIds.length ?? 0),
+    matchCount: (entries?.length ?? 0) + (data?.pages.at(-1)?.remainingRowIds.length ?? 0),
     loadMore: () => hasNextPage && void fetchNextPage({ cancelRefetch: false }),
   };
 }

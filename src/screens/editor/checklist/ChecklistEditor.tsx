@@ -1,9 +1,8 @@
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { AddItemRow } from './AddItemRow';
 import { CheckedHeading } from './CheckedHeading';
@@ -29,11 +28,11 @@ export function ChecklistEditor(): ReactNode {
   const [isExpanded, setExpanded] = useState(true);
 
   const activeFieldId = useStore(editor.focus.store, (state) => state.activeFieldId);
-  const rowKeys = useEditorState(
-    useShallow((state) =>
-      buildRowKeys(selectItems(state), state.attributes.moveChecked, isExpanded),
-    ),
+  // One string compares much faster than a long array does, and this runs on every keystroke.
+  const joinedKeys = useEditorState((state) =>
+    buildRowKeys(selectItems(state), state.attributes.moveChecked, isExpanded).join(' '),
   );
+  const rowKeys = useMemo(() => joinedKeys.split(' '), [joinedKeys]);
   const dragProps = useRowDragging(viewport, rowKeys);
   const isAddItemDocked = viewportHeight > 0 && contentHeight > viewportHeight + 1;
 
