@@ -14,7 +14,7 @@ export async function linkSampleNotes(
   const noteIds = await database.read((reader) =>
     readListIds(reader, { status: 'active', sort: 'edited' }, Date.now()),
   );
-  await calendar.requestAccess();
+  await calendar.watcher.requestAccess();
 
   for (const [index, noteId] of noteIds.slice(0, noteCount).entries()) {
     const start = setHours(addDays(startOfToday(), Math.floor(index * 1.5) % 90), 9 + (index % 8));

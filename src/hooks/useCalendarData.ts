@@ -10,7 +10,7 @@ import { listEventsWithoutNotes } from '../services/calendar/otherEvents';
 import { cacheKeys } from '../store/queryClient';
 
 export function useCalendarAccess(): boolean {
-  return useStore(useServices().calendar.store, (state) => state.hasAccess);
+  return useStore(useServices().calendar.watcher.store, (state) => state.hasAccess);
 }
 
 /** Returns undefined while loading, and null if the note has no link. */

@@ -88,7 +88,7 @@ function runLaunchTasks({ device, reportError }: ServiceContext, features: Featu
   }
   exporter.removeExportedFiles().catch(reportError);
   intents.publishShortcuts().catch(reportError);
-  for (const service of [reminders, widgets, calendar, sync]) service?.startWatching();
+  for (const service of [reminders, widgets, calendar.watcher, sync]) service?.startWatching();
 
   // These hold translated text outside the app.
   locale.onLanguageChange(() => {

@@ -23,15 +23,15 @@ export function toEventTimes({ startAt, endAt }) {
 
 export async function launchCalendarPhone(platform = 'android') {
   const phone = await launchPhone({ platform });
-  await phone.services.calendar.requestAccess();
+  await phone.services.calendar.watcher.requestAccess();
   return phone;
 }
 
 export async function readLinkState(phone, noteId) {
   const { calendar, database } = phone.services;
-  await calendar.refreshLinks();
+  await calendar.watcher.refreshLinks();
   return getLinkState(
     await database.read((reader) => readCalendarLink(reader, noteId)),
-    calendar.store.getState().hasAccess,
+    calendar.watcher.store.getState().hasAccess,
   );
 }

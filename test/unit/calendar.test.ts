@@ -20,7 +20,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
 
   const addEvent = (options = {}) =>
     phone.services.calendar.addEvent(noteId, { ...EVENT_OPTIONS, ...options });
-  const refreshLinks = () => phone.services.calendar.refreshLinks();
+  const refreshLinks = () => phone.services.calendar.watcher.refreshLinks();
   const setNoteDate = (date) => phone.services.notes.setAttributes([noteId], { date });
 
   async function readNoteDate() {

@@ -11,7 +11,7 @@ import {
 
 const APP_ACTIONS = {
   add: ({ phone, noteId }) => phone.services.calendar.addEvent(noteId, EVENT_OPTIONS),
-  refresh: ({ phone, noteId }) => phone.services.calendar.refreshLinks(noteId),
+  refresh: ({ phone, noteId }) => phone.services.calendar.watcher.refreshLinks(noteId),
   moveCalendar: ({ phone, noteId, index }) =>
     phone.services.calendar.moveEvent(noteId, index % 2 ? 'team' : 'personal'),
 };
@@ -83,7 +83,7 @@ test.each(['android', 'ios'])(
           expect(calendarApp.events.length).toBeLessThanOrEqual(1);
         }
 
-        await phone.services.calendar.refreshLinks(noteId);
+        await phone.services.calendar.watcher.refreshLinks(noteId);
         const note = await phone.readNote(noteId);
         expect(calendarApp.events).toMatchObject(
           hasEvent ? [{ title: note.title, ...expectedFields }] : [],

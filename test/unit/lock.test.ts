@@ -70,7 +70,7 @@ describe('locking a dated checklist with a reminder', () => {
     phone.simulator.calendar.editEvent(event.id, { notes: `edited ${event.notes}\nmy footer` });
     phone.simulator.permissions.store.setState({ calendar: 'denied' });
     await phone.lockNote(listId);
-    await phone.services.calendar.refreshLinks();
+    await phone.services.calendar.watcher.refreshLinks();
 
     phone.simulator.permissions.store.setState({ calendar: 'granted' });
     phone.simulator.system.leaveAndReturn();

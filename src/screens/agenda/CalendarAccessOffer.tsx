@@ -13,8 +13,8 @@ export function CalendarAccessOffer(): ReactNode {
   const [isRefused, setRefused] = useState(false);
 
   async function requestAccess(): Promise<void> {
-    setRefused(!(await calendar.requestAccess()));
-    await calendar.refreshLinks();
+    setRefused(!(await calendar.watcher.requestAccess()));
+    await calendar.watcher.refreshLinks();
   }
 
   if (hasAccess) return null;

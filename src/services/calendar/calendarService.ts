@@ -1,12 +1,10 @@
-import { createStore } from 'zustand/vanilla';
-
 import { WIDE_SEARCH_MONTHS } from './eventFinder';
 import { buildAdoptedLink, LinkReconciler } from './linkReconciler';
+import { LinkWatcher, throwCalendarError } from './linkWatcher';
 import { readCalendarLink, writeCalendarLink } from '../../db/calendarLinks';
-import type { Change, Transaction } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { readNote } from '../../db/noteReads';
 import { insertNote, writeAttributes } from '../../db/noteWrites';
-import { readDatedNoteIds } from '../../db/schedule';
 import { i18n } from '../../i18n';
 import type { CalendarLink, DeviceEvent } from '../../model/calendar';
 import { AppError } from '../../model/errors';
@@ -14,11 +12,7 @@ import { buildEventFields, buildLink, hasMarker } from '../../model/eventMerge';
 import { MAX_TITLE_LENGTH } from '../../model/limits';
 import { abbreviateText } from '../../model/summary';
 import { getFirstLine, normalizeText } from '../../model/text';
-import { BackgroundTask } from '../backgroundTask';
 import type { ServiceContext } from '../context';
-
-/** Longer than the autosave interval, so that the event is rewritten only after typing stops. */
-const TEXT_CHANGE_DELAY_MS = 2_500;
 
 export interface EventOptions {
   calendarId: string;
@@ -41,40 +35,12 @@ function writeAttachedLink(
   });
 }
 
-/** The user's actions on calendar links, and the background work that keeps links true. */
+/** The user's actions on calendar links. */
 export class CalendarService {
-  readonly store = createStore(() => ({ hasAccess: false }));
-
-  private readonly task: BackgroundTask;
-  private datedIds = new Set<string>();
-  private staleIds: Set<string> | 'all' = new Set();
+  readonly watcher: LinkWatcher;
 
   constructor(private readonly context: ServiceContext) {
-    this.task = new BackgroundTask(context, () => this.reconcileStaleNotes());
-    this.checkAccess().catch(context.reportError);
-  }
-
-  startWatching(): void {
-    const refreshAll = (): void => void this.refreshLinks().catch(this.context.reportError);
-    this.context.database.subscribe((change) => this.observeChange(change));
-    this.context.onForeground(refreshAll);
-    refreshAll();
-  }
-
-  /** Catches up with the calendar for one note, or for all. */
-  async refreshLinks(noteId?: string): Promise<void> {
-    if (noteId === undefined) this.staleIds = 'all';
-    else this.markStale([noteId]);
-    await this.task.runNow();
-  }
-
-  async requestAccess(): Promise<boolean> {
-    const { calendar } = this.context.device;
-    const hasAccess =
-      (await calendar.hasPermission()) ||
-      (await this.context.runSystemUi(() => calendar.requestPermission()));
-    this.store.setState({ hasAccess });
-    return hasAccess;
+    this.watcher = new LinkWatcher(context);
   }
 
   /** Puts a dated note in the calendar. If its event is already there, that one is used. */
@@ -123,7 +89,7 @@ export class CalendarService {
   }
 
   attachEvent(noteId: string, event: DeviceEvent): Promise<void> {
-    return this.task.runExclusively(() =>
+    return this.watcher.task.runExclusively(() =>
       this.context.database.write(async (transaction) => {
         await writeAttributes(transaction, [noteId], { date: event.date });
         await writeAttachedLink(transaction, noteId, event);
@@ -175,7 +141,7 @@ export class CalendarService {
     }
 
     // This part needs no calendar, so it also ends a link whose calendar keeps failing.
-    await this.task.runExclusively(() =>
+    await this.watcher.task.runExclusively(() =>
       this.context.database.write(async (transaction) => {
         const link = await readCalendarLink(transaction, noteId);
         if (link)
@@ -195,7 +161,7 @@ export class CalendarService {
         () => this.context.device.calendar.showEvent(eventId),
         'handOff',
       );
-    await this.refreshLinks(noteId);
+    await this.watcher.refreshLinks(noteId);
   }
 
   private async getWritableEvent({
@@ -214,10 +180,10 @@ export class CalendarService {
     noteId: string,
     action: (link: CalendarLink | null, reconciler: LinkReconciler) => Promise<void>,
   ): Promise<void> {
-    return this.task
+    return this.watcher.task
       .runExclusively(async () => {
         const reconciler = new LinkReconciler(this.context);
-        if (await this.checkAccess()) await reconciler.reconcileNotes([noteId]);
+        if (await this.watcher.checkAccess()) await reconciler.reconcileNotes([noteId]);
         await action(
           await this.context.database.read((reader) => readCalendarLink(reader, noteId)),
           reconciler,
@@ -225,40 +191,4 @@ export class CalendarService {
       })
       .catch(throwCalendarError);
   }
-
-  private async checkAccess(): Promise<boolean> {
-    const hasAccess = await this.context.device.calendar.hasPermission();
-    this.store.setState({ hasAccess });
-    return hasAccess;
-  }
-
-  private markStale(noteIds: readonly string[]): void {
-    if (this.staleIds !== 'all') this.staleIds = new Set([...this.staleIds, ...noteIds]);
-  }
-
-  private observeChange({ noteIds, affectsSchedule, hasLockedNote }: Change): void {
-    const changedIds = [...noteIds].filter(
-      (noteId) => affectsSchedule || this.datedIds.has(noteId),
-    );
-    if (changedIds.length === 0) return;
-
-    this.markStale(changedIds);
-    this.task.scheduleRun(affectsSchedule || hasLockedNote ? 0 : TEXT_CHANGE_DELAY_MS);
-  }
-
-  private async reconcileStaleNotes(): Promise<void> {
-    const { staleIds } = this;
-    this.staleIds = new Set();
-    this.datedIds = new Set(await this.context.database.read(readDatedNoteIds));
-    if (!(await this.checkAccess())) return;
-
-    const noteIds = [...this.datedIds].filter(
-      (noteId) => staleIds === 'all' || staleIds.has(noteId),
-    );
-    await new LinkReconciler(this.context).reconcileNotes(noteIds).catch(throwCalendarError);
-  }
-}
-
-function throwCalendarError(error: unknown): never {
-  throw error instanceof AppError ? error : new AppError('calendarFailed', {}, error);
 }

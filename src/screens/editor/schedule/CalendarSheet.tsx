@@ -28,7 +28,7 @@ export function CalendarSheet({ session }: SessionProps): ReactNode {
   const { noteId } = session.state;
   const date = useStore(session.store, (state) => state.attributes.date);
   const hasAccess = usePermission(
-    () => calendar.requestAccess(),
+    () => calendar.watcher.requestAccess(),
     () => device.calendar.hasPermission(),
   );
   const link = useCalendarLink(noteId);

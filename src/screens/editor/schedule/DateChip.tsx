@@ -20,7 +20,7 @@ export function DateChip({ date }: { date: NoteDate }): ReactNode {
   const { noteId } = session.state;
   const state = getLinkState(useCalendarLink(noteId) ?? null, useCalendarAccess());
 
-  useEffect(() => runAction(() => calendar.refreshLinks(noteId)), [calendar, noteId]);
+  useEffect(() => runAction(() => calendar.watcher.refreshLinks(noteId)), [calendar, noteId]);
 
   const openSheet = (): void => openOverlay(<CalendarSheet session={session} />);
   if (state === 'removed' || state === 'noAccess') {
