@@ -1,6 +1,11 @@
-/** Unifies line endings and drops NUL and the byte-order mark, which SQLite bindings mishandle. */
+/** Unifies line endings. SQLite bindings mishandle NUL, the byte-order mark and lone surrogates. */
 export function normalizeText(text: string): string {
-  return text.replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n').replace(/[\0\uFEFF]/g, '');
+  return text
+    .replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n')
+    .replace(/[\0\uFEFF]/g, '')
+    .replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, (match) =>
+      match.length === 2 ? match : '\uFFFD',
+    );
 }
 
 /** Converts full-width, Arabic and Persian digits. In the last two, zero is at a multiple of 16. */

@@ -142,6 +142,7 @@ describe('input', () => {
     ['right-to-left text', 'a \u200fمرحبا b', 'a \u200fمرحبا b'],
     ['CRLF', 'a\r\nb\rc', 'a\nb\nc'],
     ['control characters', '\uFEFFa\0b\u0007c', 'ab\u0007c'],
+    ['half an emoji', 'a\ud83db', 'a\uFFFDb'],
     ['SQL', `'); DROP TABLE notes; -- ?1`, `'); DROP TABLE notes; -- ?1`],
     ['JSON', '{"a": [1]}', '{"a": [1]}'],
   ])('%s survives a restart with the text around it', async (_name, typed, expected) => {

@@ -92,11 +92,11 @@ describe('trash', () => {
     expect(await phone.readNote(noteId)).toMatchObject({ deletedAt: null, reminder: REMINDER });
   });
 
-  test('is purged at 30 days and not before', async () => {
+  test('is purged at the first launch after 30 days, and not before', async () => {
     await phone.addNote({ title: 'expired', deletedAt: Date.now() - 30 * millisecondsInDay });
     await phone.addNote({ title: 'kept', deletedAt: Date.now() - 29.9 * millisecondsInDay });
 
-    await phone.services.notes.purgeExpiredTrash();
+    phone.services.startBackgroundWork();
     expect(await phone.readAllNotes()).toMatchObject([{ title: 'kept' }]);
   });
 

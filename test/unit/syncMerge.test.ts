@@ -1,9 +1,10 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 
 import { editBody } from '../../src/services/editor/commands';
 import { buildMarchDate } from '../support/calendar';
 import { MemoryCloud } from '../support/memoryCloud';
 import { launchPhone } from '../support/testPhone';
+import { waitUntil } from '../support/waitUntil';
 
 let older;
 let newer;
@@ -21,6 +22,20 @@ beforeEach(async () => {
   for (const phone of [older, newer]) await phone.services.syncSetup.connectSync('backup password');
   await older.addNote({ id: 'note', body: 'start', date: buildMarchDate(15) });
   await settleAndRead();
+});
+
+test('a change is uploaded ten seconds after it is made', async () => {
+  const isDirty = async () => (await older.queryRows('SELECT dirty FROM notes'))[0].dirty === 1;
+  older.services.sync.startWatching();
+  await older.services.sync.syncNow();
+  jest.useFakeTimers();
+  await older.services.notes.setAttributes(['note'], { pinned: true });
+
+  await jest.advanceTimersByTimeAsync(9_999);
+  await older.services.sync.task.runExclusively(() => {});
+  expect(await isDirty()).toBe(true);
+  await jest.advanceTimersByTimeAsync(1);
+  await waitUntil(async () => expect(await isDirty()).toBe(false));
 });
 
 test('a newer pin does not revert an edit, and makes no copy', async () => {

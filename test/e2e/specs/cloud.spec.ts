@@ -53,6 +53,15 @@ test('two phones on one account converge, a locked note included', async ({
   await home.expectTiles(['Shopping', 'Diary']);
 });
 
+test('a password reset can be requested', async ({ app, home, account }) => {
+  await home.openFromDrawer('Settings');
+  const email = await account.createAccount();
+  await app.pressButtons(/^Sign out/, 'Reset password');
+  await app.fillField('Email', email);
+  await app.pressButtons('Send link');
+  await app.expectToast('Check your email');
+});
+
 test('a failed sign-in shows its reason', async ({ app, home, account }) => {
   await home.openFromDrawer('Settings');
   await account.submitCredentials('Sign in', 'nobody@example.com');
