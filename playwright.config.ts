@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { BROWSER_OPTIONS, PHONE_OPTIONS } from './test/e2e/fixtures/browser';
@@ -7,7 +9,7 @@ export default defineConfig({
   globalSetup: './test/e2e/fixtures/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: Math.min(3, availableParallelism()),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
