@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import { useServices } from './useServices';
+import { useShouldRefresh } from './useShouldRefresh';
 import { type ListQuery, PAGE_SIZE, readListPage } from '../db/noteLists';
 import type { NoteSummary } from '../model/summary';
 import { cacheKeys } from '../store/queryClient';
@@ -32,7 +32,7 @@ export function useNoteList(query: ListQuery): NoteList {
       lastPage.notes.length === PAGE_SIZE ? pages.length : null,
     placeholderData: keepPreviousData,
     // A covered list reloads when it is shown again, not on every autosave, and keeps its pages.
-    subscribed: useIsFocused(),
+    subscribed: useShouldRefresh(),
     gcTime: Infinity,
   });
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { type ReactNode, useState } from 'react';
@@ -17,6 +16,7 @@ import type { Reader } from '../../db/database';
 import { readAgendaNotes } from '../../db/schedule';
 import { useEventsWithoutNotes } from '../../hooks/useCalendarData';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useShouldRefresh } from '../../hooks/useShouldRefresh';
 import {
   type AgendaEntry,
   groupEntriesByDay,
@@ -58,7 +58,7 @@ export function AgendaScreen(): ReactNode {
   const loaded = useDatabaseQuery(
     cacheKeys.agenda(requestedDay),
     (reader) => readMonthOf(reader, requestedDay),
-    useIsFocused(),
+    useShouldRefresh(),
   );
   const { selectedDay = requestedDay, noteEntries = [] } = loaded ?? {};
   const { data: events = [], isError } = useEventsWithoutNotes(getMonthRange(selectedDay));

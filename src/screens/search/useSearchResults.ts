@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { SearchCriteria } from '../../db/search';
 import { useLockState } from '../../hooks/useLockState';
 import { useServices } from '../../hooks/useServices';
+import { useShouldRefresh } from '../../hooks/useShouldRefresh';
 import type { GridEntry } from '../../model/sections';
 import { cacheKeys } from '../../store/queryClient';
 
@@ -31,7 +31,7 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
     // Earlier results stay up during a new search, but not across a lock.
     placeholderData: (previous, query) =>
       query?.queryKey.at(-1) === isUnlocked ? previous : undefined,
-    enabled: useIsFocused(),
+    enabled: useShouldRefresh(),
     throwOnError: true,
   });
 

@@ -97,6 +97,18 @@ test('a locked note shows only its title, and asks for the PIN after the timeout
   await expect(editor.body).toHaveValue('zebra42');
 });
 
+test('locking a note clears its text from the Home screen behind the editor', async ({
+  app,
+  home,
+  security,
+  page,
+}) => {
+  await home.openTile('Diary');
+  await app.pressButtons('Lock');
+  await security.chooseNewPin();
+  await expect(page.getByTestId('note-tile')).toHaveText('DiaryLocked');
+});
+
 test.describe('a backup', () => {
   let backupPath;
 
